@@ -1,0 +1,32 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import type { PgDatabase } from "drizzle-orm/pg-core";
+import pg from "pg";
+import type { Logger } from "pino";
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** The database or an open transaction. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  poolConfig: pg.PoolConfig = {},
+): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...poolConfig,
+  });
+
+  // A PostgreSQL restart emits "error" on idle and on checked-out clients. Without listeners it would end the process.
+  function logConnectionError(error: Error): void {
+    logger.warn({ reason: error.message }, "Database connection was lost");
+  }
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+
+  return drizzle({ client: pool, casing: "snake_case" });
+}

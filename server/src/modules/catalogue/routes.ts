@@ -1,0 +1,17 @@
+import { z } from "zod";
+import { movements } from "../../db/schema/workouts.ts";
+import { defineRoute } from "../../http/route.ts";
+import { movementSchema } from "./schemas.ts";
+
+export const catalogueRoutes = [
+  defineRoute({
+    operationId: "listMovements",
+    summary: "List every movement that a workout can contain",
+    method: "get",
+    path: "/movements",
+    responses: { 200: z.object({ items: z.array(movementSchema) }) },
+    async handle(_request, { db }) {
+      return { status: 200, body: { items: await db.select().from(movements).orderBy(movements.name) } };
+    },
+  }),
+];

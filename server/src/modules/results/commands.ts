@@ -1,0 +1,61 @@
+import { eq } from "drizzle-orm";
+import type { Queryable } from "../../db/connection.ts";
+import { results } from "../../db/schema/results.ts";
+import { createIdConflictError } from "../../http/errors.ts";
+import { lockProfile } from "../profiles/queries.ts";
+import { getVisibleWorkout } from "../workouts/queries.ts";
+import { updatePersonalRecord } from "./personalRecord.ts";
+import { findOwnResult, getOwnResult, type ResultWithWorkout } from "./queries.ts";
+import type { ResultChanges, ResultInput } from "./schemas.ts";
+import { computeScore } from "./score.ts";
+
+export function createResult(
+  db: Queryable,
+  userId: string,
+  input: ResultInput,
+): Promise<{ result: ResultWithWorkout; isCreated: boolean }> {
+  return db.transaction(async (tx) => {
+    await lockProfile(tx, userId);
+    const existingResult = await findOwnResult(tx, userId, input.id);
+    if (existingResult) {
+      return { result: existingResult, isCreated: false };
+    }
+    const workout = await getVisibleWorkout(tx, userId, input.workoutId, "key share");
+    const { rowCount } = await tx
+      .insert(results)
+      .values({ ...input, ...computeScore(workout, input), userId })
+      .onConflictDoNothing();
+    if (rowCount === 0) {
+      throw createIdConflictError(input.id);
+    }
+    await updatePersonalRecord(tx, userId, workout.id);
+    return { result: await getOwnResult(tx, userId, input.id), isCreated: true };
+  });
+}
+
+export function updateResult(
+  db: Queryable,
+  userId: string,
+  resultId: string,
+  changes: ResultChanges,
+): Promise<ResultWithWorkout> {
+  return db.transaction(async (tx) => {
+    await lockProfile(tx, userId);
+    const result = await getOwnResult(tx, userId, resultId);
+    await tx
+      .update(results)
+      .set({ ...changes, ...computeScore(result.workout, { ...result, ...changes }) })
+      .where(eq(results.id, resultId));
+    await updatePersonalRecord(tx, userId, result.workoutId);
+    return getOwnResult(tx, userId, resultId);
+  });
+}
+
+export function deleteResult(db: Queryable, userId: string, resultId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockProfile(tx, userId);
+    const result = await getOwnResult(tx, userId, resultId);
+    await tx.delete(results).where(eq(results.id, resultId));
+    await updatePersonalRecord(tx, userId, result.workoutId);
+  });
+}

@@ -1,0 +1,64 @@
+import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { z } from "zod";
+import type { Queryable } from "../../db/connection.ts";
+import { type ResultRow, results } from "../../db/schema/results.ts";
+import { type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
+import { createNotFoundError } from "../../http/errors.ts";
+import { dateSchema } from "../../http/fields.ts";
+import { createPage, cursorTimestampSchema, decodeCursor, type Page } from "../../http/pagination.ts";
+
+const LOG_PAGE_SIZE = 30;
+const WORKOUT_HISTORY_PAGE_SIZE = 100;
+
+const sortKeySchema = z.tuple([dateSchema, cursorTimestampSchema, z.uuid()]);
+const resultColumns = { ...getTableColumns(results), workout: workouts };
+
+export type ResultWithWorkout = ResultRow & { workout: WorkoutRow };
+
+export async function findOwnResult(
+  db: Queryable,
+  userId: string,
+  resultId: string,
+): Promise<ResultWithWorkout | undefined> {
+  const [result] = await db
+    .select(resultColumns)
+    .from(results)
+    .innerJoin(workouts, eq(workouts.id, results.workoutId))
+    .where(and(eq(results.id, resultId), eq(results.userId, userId)));
+  return result;
+}
+
+export async function getOwnResult(
+  db: Queryable,
+  userId: string,
+  resultId: string,
+): Promise<ResultWithWorkout> {
+  const result = await findOwnResult(db, userId, resultId);
+  if (!result) {
+    throw createNotFoundError("result", resultId);
+  }
+  return result;
+}
+
+export async function listOwnResults(
+  db: Queryable,
+  userId: string,
+  { workoutId, cursor }: { workoutId?: string; cursor?: string },
+): Promise<Page<ResultWithWorkout>> {
+  const pageSize = workoutId === undefined ? LOG_PAGE_SIZE : WORKOUT_HISTORY_PAGE_SIZE;
+  const sortKey = decodeCursor(sortKeySchema, cursor);
+  const rows = await db
+    .select(resultColumns)
+    .from(results)
+    .innerJoin(workouts, eq(workouts.id, results.workoutId))
+    .where(
+      and(
+        eq(results.userId, userId),
+        workoutId === undefined ? undefined : eq(results.workoutId, workoutId),
+        sortKey && sql`(${results.performedOn}, ${results.createdAt}, ${results.id}) < ${sortKey}`,
+      ),
+    )
+    .orderBy(desc(results.performedOn), desc(results.createdAt), desc(results.id))
+    .limit(pageSize + 1);
+  return createPage(rows, pageSize, (result) => [result.performedOn, result.createdAt, result.id]);
+}

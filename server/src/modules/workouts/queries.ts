@@ -1,0 +1,72 @@
+import { and, desc, eq, ne, or, type SQL, sql } from "drizzle-orm";
+import type { LockStrength } from "drizzle-orm/pg-core";
+import { z } from "zod";
+import type { Queryable } from "../../db/connection.ts";
+import { results } from "../../db/schema/results.ts";
+import { type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
+import { createNotFoundError } from "../../http/errors.ts";
+import { createPage, cursorTimestampSchema, decodeCursor, type Page } from "../../http/pagination.ts";
+import type { WorkoutUsage } from "./schemas.ts";
+
+const PAGE_SIZE = 100;
+
+const sortKeySchema = z.tuple([cursorTimestampSchema, z.uuid()]);
+
+export function isVisibleTo(userId: string): SQL | undefined {
+  return or(eq(workouts.visibility, "public"), eq(workouts.authorId, userId));
+}
+
+/** Throws `not_found` for an unknown workout and for another user's private one. */
+export async function getVisibleWorkout(
+  db: Queryable,
+  userId: string,
+  workoutId: string,
+  lockStrength?: LockStrength,
+): Promise<WorkoutRow> {
+  const query = db
+    .select()
+    .from(workouts)
+    .where(and(eq(workouts.id, workoutId), isVisibleTo(userId)));
+  const [workout] = await (lockStrength ? query.for(lockStrength) : query);
+  if (!workout) {
+    throw createNotFoundError("workout", workoutId);
+  }
+  return workout;
+}
+
+export async function listOwnWorkouts(
+  db: Queryable,
+  userId: string,
+  cursor: string | undefined,
+): Promise<Page<WorkoutRow>> {
+  const sortKey = decodeCursor(sortKeySchema, cursor);
+  const rows = await db
+    .select()
+    .from(workouts)
+    .where(
+      and(
+        eq(workouts.authorId, userId),
+        sortKey && sql`(${workouts.createdAt}, ${workouts.id}) < ${sortKey}`,
+      ),
+    )
+    .orderBy(desc(workouts.createdAt), desc(workouts.id))
+    .limit(PAGE_SIZE + 1);
+  return createPage(rows, PAGE_SIZE, (workout) => [workout.createdAt, workout.id]);
+}
+
+export async function getWorkoutUsage(
+  db: Queryable,
+  userId: string,
+  workoutId: string,
+): Promise<WorkoutUsage> {
+  const ownResultCount = await db.$count(
+    results,
+    and(eq(results.workoutId, workoutId), eq(results.userId, userId)),
+  );
+  const otherUserResults = await db
+    .select({ userId: results.userId })
+    .from(results)
+    .where(and(eq(results.workoutId, workoutId), ne(results.userId, userId)))
+    .limit(1);
+  return { ownResultCount, hasOtherUserResults: otherUserResults.length > 0 };
+}

@@ -1,0 +1,7 @@
+import type { Database } from "./db/connection.ts";
+import { seedCatalogue } from "./modules/catalogue/seed.ts";
+
+/** Loads the data that every installation needs. Running it again updates the same rows. */
+export async function seedDatabase(db: Database): Promise<void> {
+  await seedCatalogue(db);
+}

@@ -1,0 +1,48 @@
+import { once } from "node:events";
+import type { Server } from "node:http";
+import express, { type RequestHandler } from "express";
+import type { Logger } from "pino";
+import { createApp } from "./app.ts";
+import type { ServerConfig } from "./config.ts";
+import { connectDatabase } from "./db/connection.ts";
+import type { Dependencies } from "./dependencies.ts";
+import { createIdentityProvider } from "./modules/auth/identityProvider.ts";
+
+const STATEMENT_TIMEOUT_MS = 10_000;
+
+export interface RunningServer {
+  httpServer: Server;
+  dependencies: Dependencies;
+  /** Stops accepting connections, waits for open requests, then closes the database pool. */
+  stop: () => Promise<void>;
+}
+
+/** The composition root. `middleware` runs ahead of the API's own. */
+export async function startServer(
+  config: ServerConfig,
+  logger: Logger,
+  middleware: RequestHandler[] = [],
+): Promise<RunningServer> {
+  const db = connectDatabase(config.DATABASE_URL, logger, { statement_timeout: STATEMENT_TIMEOUT_MS });
+  const dependencies: Dependencies = {
+    db,
+    logger,
+    identityProvider: createIdentityProvider(config),
+    accessTokenKey: new TextEncoder().encode(config.ACCESS_TOKEN_SECRET),
+  };
+  const httpServer = express()
+    .set("trust proxy", config.TRUST_PROXY)
+    .use([...middleware, createApp(dependencies)])
+    .listen(config.PORT);
+  await once(httpServer, "listening");
+  logger.info({ address: httpServer.address() }, "Server is listening");
+
+  async function stop(): Promise<void> {
+    httpServer.close();
+    await once(httpServer, "close");
+    await db.$client.end();
+    logger.info("Server has stopped");
+  }
+
+  return { httpServer, dependencies, stop };
+}
