@@ -1,0 +1,11 @@
+import type { Queryable } from "../db/connection.ts";
+import { type PeriodicTask, runTask } from "./runTask.ts";
+
+/** The work that the server repeats, in order. A concurrent view refresh needs a unique index on the view. */
+export const PERIODIC_TASKS: PeriodicTask[] = [];
+
+export async function runAllTasks(db: Queryable): Promise<void> {
+  for (const task of PERIODIC_TASKS) {
+    await runTask(db, task);
+  }
+}
