@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import type { MeasureInput } from "../src/modules/measures/schemas.ts";
 import type { ProfileInput } from "../src/modules/profiles/schemas.ts";
 import type { ResultInput } from "../src/modules/results/schemas.ts";
+import type { SquadInput } from "../src/modules/squads/schemas.ts";
 import type { WorkoutInput } from "../src/modules/workouts/schemas.ts";
 
 export function buildProfileInput(overrides: Partial<ProfileInput> = {}) {
@@ -19,4 +21,17 @@ export function buildResultInput(workoutId: string, overrides: Partial<ResultInp
     rx: true,
     ...overrides,
   };
+}
+
+export function buildMeasureInput(overrides: Partial<MeasureInput> = {}) {
+  return { id: randomUUID(), measuredOn: getDateDaysAgo(0), weightKg: 70, ...overrides };
+}
+
+export function buildSquadInput(overrides: Partial<SquadInput> = {}) {
+  return { id: randomUUID(), name: "6 AM crew", ...overrides };
+}
+
+/** Returns the UTC date of `dayCount` days ago. */
+export function getDateDaysAgo(dayCount: number) {
+  return new Date(Date.now() - dayCount * 86_400_000).toISOString().slice(0, 10);
 }

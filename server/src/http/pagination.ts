@@ -1,10 +1,14 @@
 import { z } from "zod";
 import { createValidationError } from "./errors.ts";
+import { dateSchema } from "./fields.ts";
 
 export const cursorQuerySchema = z.object({ cursor: z.string().max(500).optional() });
 
 /** An ISO 8601 timestamp inside a cursor, within the years that PostgreSQL accepts. */
 export const cursorTimestampSchema = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
+
+/** The sort key of a list that is ordered by calendar date, creation time and id. */
+export const datedSortKeySchema = z.tuple([dateSchema, cursorTimestampSchema, z.uuid()]);
 
 export interface Page<Item> {
   items: Item[];

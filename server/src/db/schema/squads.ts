@@ -35,3 +35,4 @@ export const squadMembers = pgTable(
 );
 
 export type SquadRow = typeof squads.$inferSelect;
+export type SquadMemberRow = typeof squadMembers.$inferSelect;

@@ -1,4 +1,5 @@
 import { defineRoute } from "../../http/route.ts";
+import { deleteAccount } from "./accountDeletion.ts";
 import { findProfile, saveProfile } from "./queries.ts";
 import { accountSchema, profileInputSchema } from "./schemas.ts";
 
@@ -24,6 +25,18 @@ export const profileRoutes = [
     responses: { 200: accountSchema },
     async handle({ userId, body }, { db }) {
       return { status: 200, body: { userId, profile: await saveProfile(db, userId, body) } };
+    },
+  }),
+  defineRoute({
+    operationId: "deleteAccount",
+    summary: "Delete the caller's account, data and owned squads",
+    method: "delete",
+    path: "/me",
+    access: "session",
+    responses: { 204: null },
+    async handle({ userId }, { db }) {
+      await deleteAccount(db, userId);
+      return { status: 204 };
     },
   }),
 ];

@@ -1,16 +1,13 @@
 import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
-import { z } from "zod";
 import type { Queryable } from "../../db/connection.ts";
 import { type ResultRow, results } from "../../db/schema/results.ts";
 import { type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
 import { createNotFoundError } from "../../http/errors.ts";
-import { dateSchema } from "../../http/fields.ts";
-import { createPage, cursorTimestampSchema, decodeCursor, type Page } from "../../http/pagination.ts";
+import { createPage, datedSortKeySchema, decodeCursor, type Page } from "../../http/pagination.ts";
 
 const LOG_PAGE_SIZE = 30;
 const WORKOUT_HISTORY_PAGE_SIZE = 100;
 
-const sortKeySchema = z.tuple([dateSchema, cursorTimestampSchema, z.uuid()]);
 const resultColumns = { ...getTableColumns(results), workout: workouts };
 
 export type ResultWithWorkout = ResultRow & { workout: WorkoutRow };
@@ -46,7 +43,7 @@ export async function listOwnResults(
   { workoutId, cursor }: { workoutId?: string; cursor?: string },
 ): Promise<Page<ResultWithWorkout>> {
   const pageSize = workoutId === undefined ? LOG_PAGE_SIZE : WORKOUT_HISTORY_PAGE_SIZE;
-  const sortKey = decodeCursor(sortKeySchema, cursor);
+  const sortKey = decodeCursor(datedSortKeySchema, cursor);
   const rows = await db
     .select(resultColumns)
     .from(results)

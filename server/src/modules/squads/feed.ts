@@ -1,0 +1,82 @@
+import { and, desc, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
+import type { Queryable } from "../../db/connection.ts";
+import { profiles } from "../../db/schema/profiles.ts";
+import { results } from "../../db/schema/results.ts";
+import { squadMembers } from "../../db/schema/squads.ts";
+import { workouts } from "../../db/schema/workouts.ts";
+import { createPage, datedSortKeySchema, decodeCursor, type Page } from "../../http/pagination.ts";
+import type { SquadActivity } from "./schemas.ts";
+
+const FEED_DAY_COUNT = 30;
+const PAGE_SIZE = 30;
+
+const NEWEST_FIRST = [desc(results.performedOn), desc(results.createdAt), desc(results.id)];
+
+const activityColumns = {
+  id: results.id,
+  userId: results.userId,
+  displayName: profiles.displayName,
+  workout: {
+    id: workouts.id,
+    name: workouts.name,
+    scoring: workouts.scoring,
+    repUnit: workouts.repUnit,
+    timeCapS: workouts.timeCapS,
+  },
+  performedOn: results.performedOn,
+  timeS: results.timeS,
+  rounds: results.rounds,
+  reps: results.reps,
+  loadKg: results.loadKg,
+  passed: results.passed,
+  isCapped: results.isCapped,
+  rx: results.rx,
+  isPr: results.isPr,
+  createdAt: results.createdAt,
+};
+
+function isInFeed(): SQL | undefined {
+  return and(
+    gte(results.performedOn, sql`current_date - ${FEED_DAY_COUNT}::integer`),
+    eq(workouts.visibility, "public"),
+  );
+}
+
+export async function getLatestActivityBySquadId(
+  db: Queryable,
+  squadIds: string[],
+): Promise<Map<string, SquadActivity>> {
+  const rows = await db
+    .selectDistinctOn([squadMembers.squadId], { squadId: squadMembers.squadId, ...activityColumns })
+    .from(squadMembers)
+    .innerJoin(profiles, eq(profiles.id, squadMembers.userId))
+    .innerJoin(results, eq(results.userId, squadMembers.userId))
+    .innerJoin(workouts, eq(workouts.id, results.workoutId))
+    .where(and(inArray(squadMembers.squadId, squadIds), isInFeed()))
+    .orderBy(squadMembers.squadId, ...NEWEST_FIRST);
+  return new Map(rows.map((row) => [row.squadId, row]));
+}
+
+export async function listFeed(
+  db: Queryable,
+  squadId: string,
+  cursor: string | undefined,
+): Promise<Page<SquadActivity>> {
+  const sortKey = decodeCursor(datedSortKeySchema, cursor);
+  const rows = await db
+    .select(activityColumns)
+    .from(squadMembers)
+    .innerJoin(profiles, eq(profiles.id, squadMembers.userId))
+    .innerJoin(results, eq(results.userId, squadMembers.userId))
+    .innerJoin(workouts, eq(workouts.id, results.workoutId))
+    .where(
+      and(
+        eq(squadMembers.squadId, squadId),
+        isInFeed(),
+        sortKey && sql`(${results.performedOn}, ${results.createdAt}, ${results.id}) < ${sortKey}`,
+      ),
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(PAGE_SIZE + 1);
+  return createPage(rows, PAGE_SIZE, (row) => [row.performedOn, row.createdAt, row.id]);
+}
