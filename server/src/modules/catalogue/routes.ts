@@ -1,6 +1,9 @@
+import { eq, getTableColumns } from "drizzle-orm";
 import { z } from "zod";
-import { movements } from "../../db/schema/workouts.ts";
+import { benchmarkPositions } from "../../db/schema/catalogue.ts";
+import { movements, workouts } from "../../db/schema/workouts.ts";
 import { defineRoute } from "../../http/route.ts";
+import { workoutSchema } from "../workouts/schemas.ts";
 import { movementSchema } from "./schemas.ts";
 
 export const catalogueRoutes = [
@@ -12,6 +15,21 @@ export const catalogueRoutes = [
     responses: { 200: z.object({ items: z.array(movementSchema) }) },
     async handle(_request, { db }) {
       return { status: 200, body: { items: await db.select().from(movements).orderBy(movements.name) } };
+    },
+  }),
+  defineRoute({
+    operationId: "listBenchmarks",
+    summary: "List every benchmark, the best known first",
+    method: "get",
+    path: "/benchmarks",
+    responses: { 200: z.object({ items: z.array(workoutSchema) }) },
+    async handle(_request, { db }) {
+      const items = await db
+        .select(getTableColumns(workouts))
+        .from(benchmarkPositions)
+        .innerJoin(workouts, eq(workouts.id, benchmarkPositions.workoutId))
+        .orderBy(benchmarkPositions.position);
+      return { status: 200, body: { items } };
     },
   }),
 ];

@@ -1,12 +1,34 @@
-import { readFile } from "node:fs/promises";
 import { z } from "zod";
-import type { Queryable } from "../../db/connection.ts";
-import { movements } from "../../db/schema/workouts.ts";
+import type { Database, Queryable } from "../../db/connection.ts";
+import { benchmarkPositions } from "../../db/schema/catalogue.ts";
+import { movements, workouts } from "../../db/schema/workouts.ts";
+import { readBenchmarks } from "./benchmarks.ts";
 import { movementSchema } from "./schemas.ts";
+import { readSeedFile } from "./seedFiles.ts";
 
-export async function seedCatalogue(db: Queryable): Promise<void> {
-  const json = await readFile(new URL("../../../seeds/movements.json", import.meta.url), "utf8");
-  for (const movement of z.array(movementSchema).parse(JSON.parse(json))) {
+async function seedMovements(db: Queryable): Promise<void> {
+  for (const movement of await readSeedFile("movements.json", z.array(movementSchema))) {
     await db.insert(movements).values(movement).onConflictDoUpdate({ target: movements.name, set: movement });
   }
+}
+
+async function seedBenchmarks(db: Queryable): Promise<void> {
+  const benchmarks = await readBenchmarks();
+  for (const { id, ...columns } of benchmarks) {
+    await db
+      .insert(workouts)
+      .values({ id, ...columns })
+      .onConflictDoUpdate({ target: workouts.id, set: columns });
+  }
+  await db.delete(benchmarkPositions);
+  await db
+    .insert(benchmarkPositions)
+    .values(benchmarks.map(({ id }, position) => ({ workoutId: id, position })));
+}
+
+export async function seedCatalogue(db: Database): Promise<void> {
+  await db.transaction(async (transaction) => {
+    await seedMovements(transaction);
+    await seedBenchmarks(transaction);
+  });
 }
