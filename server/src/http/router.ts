@@ -36,11 +36,16 @@ function createAuthenticator(route: Route, dependencies: Dependencies): RequestH
   };
 }
 
+/** `?type=&page=` means that neither parameter is set. */
+function omitEmptyValues(query: Request["query"]): Request["query"] {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+}
+
 function createHandler(route: Route, dependencies: Dependencies): RequestHandler {
   return async (request: Request, response: Response) => {
     const input = {
       params: route.params && parseInput(route.params, request.params, "params"),
-      query: route.query && parseInput(route.query, request.query, "query"),
+      query: route.query && parseInput(route.query, omitEmptyValues(request.query), "query"),
       body: route.body && parseInput(route.body, request.body, "body"),
     };
     const { status, body } = await route.handle({ ...input, ...getCaller(response) }, dependencies);

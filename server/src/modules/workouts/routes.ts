@@ -2,10 +2,13 @@ import { idParamsSchema } from "../../http/fields.ts";
 import { createPageSchema, cursorQuerySchema } from "../../http/pagination.ts";
 import { defineRoute } from "../../http/route.ts";
 import { createWorkout, deleteWorkout, updateWorkout } from "./commands.ts";
+import { workoutDiscoveryRoutes } from "./discovery/routes.ts";
 import { getVisibleWorkout, getWorkoutUsage, listOwnWorkouts } from "./queries.ts";
 import { workoutChangesSchema, workoutInputSchema, workoutSchema, workoutUsageSchema } from "./schemas.ts";
 
 export const workoutRoutes = [
+  // First, so that /workouts/popular is matched before /workouts/{id}.
+  ...workoutDiscoveryRoutes,
   defineRoute({
     operationId: "listOwnWorkouts",
     summary: "List the workouts that the caller created, newest first",
