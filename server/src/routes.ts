@@ -1,7 +1,9 @@
 import type { Route } from "./http/route.ts";
 import { authRoutes } from "./modules/auth/routes.ts";
 import { catalogueRoutes } from "./modules/catalogue/routes.ts";
+import { fitnessRoutes } from "./modules/fitness/routes.ts";
 import { healthRoutes } from "./modules/health/routes.ts";
+import { leaderboardRoutes } from "./modules/leaderboards/routes.ts";
 import { measureRoutes } from "./modules/measures/routes.ts";
 import { profileRoutes } from "./modules/profiles/routes.ts";
 import { resultRoutes } from "./modules/results/routes.ts";
@@ -11,7 +13,9 @@ import { workoutRoutes } from "./modules/workouts/routes.ts";
 export const routes: Route[] = [
   ...authRoutes,
   ...catalogueRoutes,
+  ...fitnessRoutes,
   ...healthRoutes,
+  ...leaderboardRoutes,
   ...measureRoutes,
   ...profileRoutes,
   ...resultRoutes,

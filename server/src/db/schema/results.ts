@@ -1,4 +1,16 @@
-import { boolean, date, index, integer, jsonb, numeric, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { SORT_KEY_EXPRESSION } from "../../modules/results/sortKey.ts";
 import { createdAtColumn } from "./columns.ts";
 import { profiles } from "./profiles.ts";
 import { workouts } from "./workouts.ts";
@@ -24,6 +36,7 @@ export const results = pgTable(
     rx: boolean().notNull(),
     notes: text().notNull().default(""),
     scoreNorm: numeric({ precision: 12, scale: 4, mode: "number" }).notNull(),
+    sortKey: bigint({ mode: "number" }).notNull().generatedAlwaysAs(SORT_KEY_EXPRESSION),
     /** False when `scoreNorm` exceeds the workout's `maxRankedScoreNorm`. */
     isRanked: boolean().notNull().default(true),
     percentile: numeric({ precision: 5, scale: 2, mode: "number" }),

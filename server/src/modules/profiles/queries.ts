@@ -3,6 +3,7 @@ import type { Queryable } from "../../db/connection.ts";
 import { getOnlyRow } from "../../db/rows.ts";
 import { type ProfileRow, profiles } from "../../db/schema/profiles.ts";
 import { ApiError } from "../../http/errors.ts";
+import { updateRankings } from "../results/rankings.ts";
 import type { ProfileInput } from "./schemas.ts";
 
 export async function findProfile(db: Queryable, userId: string): Promise<ProfileRow | null> {
@@ -19,11 +20,14 @@ export async function lockProfile(tx: Queryable, userId: string): Promise<Profil
   return profile;
 }
 
+/** Leaderboards filter by sex and birth year, and percentiles depend on sex. The upsert takes the profile lock. */
 export function saveProfile(db: Queryable, userId: string, input: ProfileInput): Promise<ProfileRow> {
-  return db
-    .insert(profiles)
-    .values({ id: userId, ...input })
-    .onConflictDoUpdate({ target: profiles.id, set: input })
-    .returning()
-    .then(getOnlyRow);
+  return db.transaction(async (tx) => {
+    await tx
+      .insert(profiles)
+      .values({ id: userId, ...input })
+      .onConflictDoUpdate({ target: profiles.id, set: input });
+    await updateRankings(tx, { userIds: [userId] });
+    return tx.select().from(profiles).where(eq(profiles.id, userId)).then(getOnlyRow);
+  });
 }

@@ -4,8 +4,8 @@ import { results } from "../../db/schema/results.ts";
 import { createIdConflictError } from "../../http/errors.ts";
 import { lockProfile } from "../profiles/queries.ts";
 import { getVisibleWorkout } from "../workouts/queries.ts";
-import { updatePersonalRecord } from "./personalRecord.ts";
 import { findOwnResult, getOwnResult, type ResultWithWorkout } from "./queries.ts";
+import { updateRankings } from "./rankings.ts";
 import type { ResultChanges, ResultInput } from "./schemas.ts";
 import { computeScore } from "./score.ts";
 
@@ -28,7 +28,7 @@ export function createResult(
     if (rowCount === 0) {
       throw createIdConflictError(input.id);
     }
-    await updatePersonalRecord(tx, userId, workout.id);
+    await updateRankings(tx, { userIds: [userId], workoutId: workout.id });
     return { result: await getOwnResult(tx, userId, input.id), isCreated: true };
   });
 }
@@ -46,7 +46,7 @@ export function updateResult(
       .update(results)
       .set({ ...changes, ...computeScore(result.workout, { ...result, ...changes }) })
       .where(eq(results.id, resultId));
-    await updatePersonalRecord(tx, userId, result.workoutId);
+    await updateRankings(tx, { userIds: [userId], workoutId: result.workoutId });
     return getOwnResult(tx, userId, resultId);
   });
 }
@@ -56,6 +56,6 @@ export function deleteResult(db: Queryable, userId: string, resultId: string): P
     await lockProfile(tx, userId);
     const result = await getOwnResult(tx, userId, resultId);
     await tx.delete(results).where(eq(results.id, resultId));
-    await updatePersonalRecord(tx, userId, result.workoutId);
+    await updateRankings(tx, { userIds: [userId], workoutId: result.workoutId });
   });
 }

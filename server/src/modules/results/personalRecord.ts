@@ -1,28 +1,23 @@
-import { and, desc, eq, ne, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { results } from "../../db/schema/results.ts";
+import { isInScope, type ResultScope } from "./scope.ts";
 
-/** Best first: Rx before scaled, then the higher score, then the earlier result. */
-const BEST_FIRST = [
-  desc(results.rx),
-  desc(results.scoreNorm),
-  results.performedOn,
-  results.createdAt,
-  results.id,
-];
+/** Orders one user's results on one workout: the better score, then the earlier result. */
+export const BEST_RESULT_FIRST = sql`results.sort_key, results.performed_on, results.created_at, results.id`;
 
-/** Marks the user's best result on the workout, and no other, as the personal record. Requires the profile lock. */
-export async function updatePersonalRecord(tx: Queryable, userId: string, workoutId: string): Promise<void> {
-  const isOwnResult = and(eq(results.workoutId, workoutId), eq(results.userId, userId));
-  const bestResultId = tx
-    .select({ id: results.id })
-    .from(results)
-    .where(and(isOwnResult, eq(results.isRanked, true), sql`${results.passed} is not false`))
-    .orderBy(...BEST_FIRST)
-    .limit(1);
-  const isBest = sql`(${results.id} is not distinct from ${bestResultId})`;
-  await tx
-    .update(results)
-    .set({ isPr: isBest })
-    .where(and(isOwnResult, ne(results.isPr, isBest)));
+/** Marks each user's best result on each workout, and no other, as the personal record. */
+export async function updatePersonalRecords(tx: Queryable, scope: ResultScope): Promise<void> {
+  const isEligible = sql`(is_ranked and passed is not false)`;
+  await tx.execute(sql`
+    update results set is_pr = computed.is_pr
+    from (
+      select id, is_pr as was_pr, ${isEligible} and 1 = row_number() over (
+        partition by user_id, workout_id, ${isEligible} order by ${BEST_RESULT_FIRST}
+      ) as is_pr
+      from results
+      where ${isInScope(results, scope)}
+    ) as computed
+    where results.id = computed.id and computed.is_pr <> computed.was_pr
+  `);
 }

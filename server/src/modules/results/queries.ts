@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { type ResultRow, results } from "../../db/schema/results.ts";
 import { type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
@@ -8,20 +8,29 @@ import { createPage, datedSortKeySchema, decodeCursor, type Page } from "../../h
 const LOG_PAGE_SIZE = 30;
 const WORKOUT_HISTORY_PAGE_SIZE = 100;
 
-const resultColumns = { ...getTableColumns(results), workout: workouts };
-
 export type ResultWithWorkout = ResultRow & { workout: WorkoutRow };
+
+/** Lists the results that match `condition`, newest first, each with its workout. */
+export function listResultsWhere(
+  db: Queryable,
+  condition: SQL | undefined,
+  limit?: number,
+): Promise<ResultWithWorkout[]> {
+  const query = db
+    .select({ ...getTableColumns(results), workout: workouts })
+    .from(results)
+    .innerJoin(workouts, eq(workouts.id, results.workoutId))
+    .where(condition)
+    .orderBy(desc(results.performedOn), desc(results.createdAt), desc(results.id));
+  return limit === undefined ? query : query.limit(limit);
+}
 
 export async function findOwnResult(
   db: Queryable,
   userId: string,
   resultId: string,
 ): Promise<ResultWithWorkout | undefined> {
-  const [result] = await db
-    .select(resultColumns)
-    .from(results)
-    .innerJoin(workouts, eq(workouts.id, results.workoutId))
-    .where(and(eq(results.id, resultId), eq(results.userId, userId)));
+  const [result] = await listResultsWhere(db, and(eq(results.id, resultId), eq(results.userId, userId)));
   return result;
 }
 
@@ -44,18 +53,11 @@ export async function listOwnResults(
 ): Promise<Page<ResultWithWorkout>> {
   const pageSize = workoutId === undefined ? LOG_PAGE_SIZE : WORKOUT_HISTORY_PAGE_SIZE;
   const sortKey = decodeCursor(datedSortKeySchema, cursor);
-  const rows = await db
-    .select(resultColumns)
-    .from(results)
-    .innerJoin(workouts, eq(workouts.id, results.workoutId))
-    .where(
-      and(
-        eq(results.userId, userId),
-        workoutId === undefined ? undefined : eq(results.workoutId, workoutId),
-        sortKey && sql`(${results.performedOn}, ${results.createdAt}, ${results.id}) < ${sortKey}`,
-      ),
-    )
-    .orderBy(desc(results.performedOn), desc(results.createdAt), desc(results.id))
-    .limit(pageSize + 1);
+  const condition = and(
+    eq(results.userId, userId),
+    workoutId === undefined ? undefined : eq(results.workoutId, workoutId),
+    sortKey && sql`(${results.performedOn}, ${results.createdAt}, ${results.id}) < ${sortKey}`,
+  );
+  const rows = await listResultsWhere(db, condition, pageSize + 1);
   return createPage(rows, pageSize, (result) => [result.performedOn, result.createdAt, result.id]);
 }

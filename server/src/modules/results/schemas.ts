@@ -69,5 +69,6 @@ export const resultSchema = z
   })
   .meta({ id: "Result" });
 
+export type Score = z.output<typeof scoreSchema>;
 export type ResultChanges = z.output<typeof resultChangesSchema>;
 export type ResultInput = z.output<typeof resultInputSchema>;

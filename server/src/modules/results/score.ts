@@ -2,7 +2,8 @@ import type { ResultRow } from "../../db/schema/results.ts";
 import type { WorkoutRow } from "../../db/schema/workouts.ts";
 import { createValidationError } from "../../http/errors.ts";
 import { parseInput } from "../../http/validation.ts";
-import { extraRepCountSchema } from "./schemas.ts";
+import { MAX_SECONDS } from "../workouts/schemas.ts";
+import { extraRepCountSchema, type Score } from "./schemas.ts";
 
 /** Exceeds the longest time (86,400 s) plus the most reps (10,000), which puts a capped result below every finisher. */
 export const CAPPED_SCORE_OFFSET = 100_000;
@@ -77,4 +78,26 @@ export function computeScore(workout: ScoringRules, input: ScoreInput): ScoreCol
   }
   const isRanked = workout.maxRankedScoreNorm === null || fields.scoreNorm <= workout.maxRankedScoreNorm;
   return { ...EMPTY_SCORE_FIELDS, ...fields, isRanked };
+}
+
+/** The inverse of `computeScore`: the score fields that a `scoreNorm` stands for. */
+export function decodeScoreNorm(scoring: WorkoutRow["scoring"], scoreNorm: number): Score {
+  switch (scoring) {
+    case "time":
+      return scoreNorm >= -MAX_SECONDS
+        ? { ...EMPTY_SCORE_FIELDS, timeS: -scoreNorm }
+        : { ...EMPTY_SCORE_FIELDS, isCapped: true, reps: scoreNorm + CAPPED_SCORE_OFFSET };
+    case "rounds_reps":
+      return {
+        ...EMPTY_SCORE_FIELDS,
+        rounds: Math.floor(scoreNorm / SCORE_PER_ROUND),
+        reps: scoreNorm % SCORE_PER_ROUND,
+      };
+    case "reps":
+      return { ...EMPTY_SCORE_FIELDS, reps: scoreNorm };
+    case "load":
+      return { ...EMPTY_SCORE_FIELDS, loadKg: scoreNorm };
+    case "pass_fail":
+      return { ...EMPTY_SCORE_FIELDS, passed: scoreNorm === 1 };
+  }
 }

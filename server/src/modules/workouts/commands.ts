@@ -5,6 +5,7 @@ import { getOnlyRow } from "../../db/rows.ts";
 import { movements, type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
 import { ApiError, createIdConflictError, createValidationError } from "../../http/errors.ts";
 import { lockProfile } from "../profiles/queries.ts";
+import { updateRankings } from "../results/rankings.ts";
 import { getVisibleWorkout, getWorkoutUsage } from "./queries.ts";
 import type { WorkoutChanges, WorkoutInput } from "./schemas.ts";
 
@@ -79,7 +80,15 @@ export function updateWorkout(
       throw new ApiError("scoring_locked", "scoring cannot change once the workout has a result.");
     }
     await assertKnownMovements(tx, changes.movements);
-    return tx.update(workouts).set(changes).where(eq(workouts.id, workoutId)).returning().then(getOnlyRow);
+    const updatedWorkout = await tx
+      .update(workouts)
+      .set(changes)
+      .where(eq(workouts.id, workoutId))
+      .returning()
+      .then(getOnlyRow);
+    // Domains and visibility change only while the author alone has results, so no other user is affected.
+    await updateRankings(tx, { userIds: [userId], workoutId });
+    return updatedWorkout;
   });
 }
 
@@ -91,5 +100,6 @@ export function deleteWorkout(db: Queryable, userId: string, workoutId: string):
       throw new ApiError("workout_in_use", "A workout cannot be deleted while another user has a result.");
     }
     await tx.delete(workouts).where(eq(workouts.id, workoutId));
+    await updateRankings(tx, { userIds: [userId], workoutId });
   });
 }

@@ -7,7 +7,9 @@ export const domainSchema = z.enum(domainEnum.enumValues).meta({ id: "Domain" })
 const visibilitySchema = z.enum(visibilityEnum.enumValues).meta({ id: "Visibility" });
 const repUnitSchema = z.enum(repUnitEnum.enumValues).meta({ id: "RepUnit" });
 
-export const secondsSchema = z.int().min(1).max(86_400).meta({ id: "Seconds" });
+export const MAX_SECONDS = 86_400;
+
+export const secondsSchema = z.int().min(1).max(MAX_SECONDS).meta({ id: "Seconds" });
 
 const rxValueSchema = z.object({ metric: z.string(), imperial: z.string() });
 

@@ -1,0 +1,83 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  pgMaterializedView,
+  pgTable,
+  primaryKey,
+  smallint,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { profiles, sexEnum } from "./profiles.ts";
+import { results } from "./results.ts";
+import { domainEnum } from "./workouts.ts";
+
+/**
+ * Each user's best ranked result on each workout, with copies of the columns that a leaderboard sorts and filters by.
+ * The migration also makes autovacuum visit this table often, because an index-only count needs a current visibility map.
+ */
+export const bestResults = pgTable(
+  "best_results",
+  {
+    userId: uuid().notNull(),
+    workoutId: uuid().notNull(),
+    /** Deleting a user or a workout cascades through `results`. */
+    resultId: uuid()
+      .notNull()
+      .references(() => results.id, { onDelete: "cascade" }),
+    sortKey: bigint({ mode: "number" }).notNull(),
+    performedOn: date().notNull(),
+    sex: sexEnum().notNull(),
+    birthYear: smallint().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.workoutId] }),
+    index("best_results_result_index").on(table.resultId),
+    index("best_results_leaderboard_index").on(
+      table.workoutId,
+      table.sortKey,
+      table.performedOn,
+      table.userId,
+      table.sex,
+      table.birthYear,
+    ),
+  ],
+);
+
+/**
+ * User counts by score, for each workout and sex with at least 1,000 users. Smaller pools are counted live.
+ * The migration adds a unique index on (workout_id, sex, sort_key).
+ */
+export const scoreDistribution = pgMaterializedView("score_distribution", {
+  workoutId: uuid().notNull(),
+  sex: sexEnum().notNull(),
+  sortKey: bigint({ mode: "number" }).notNull(),
+  userCount: integer().notNull(),
+  /** The users with this score or a worse one. In a pool's first row, that is the size of the pool. */
+  cumulativeCount: integer().notNull(),
+}).as(sql`
+  select workout_id, sex, sort_key, count(*)::integer as user_count,
+    (sum(count(*)) over (partition by workout_id, sex order by sort_key desc))::integer as cumulative_count
+  from best_results
+  where (workout_id, sex) in (
+    select workout_id, sex from best_results group by workout_id, sex having count(*) >= 1000
+  )
+  group by workout_id, sex, sort_key
+`);
+
+/** A domain without a score has no row. */
+export const domainScores = pgTable(
+  "domain_scores",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: "cascade" }),
+    domain: domainEnum().notNull(),
+    score: smallint().notNull(),
+    updatedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.domain] })],
+);

@@ -1,0 +1,77 @@
+import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
+import type { Queryable } from "../../db/connection.ts";
+import { benchmarkPositions } from "../../db/schema/catalogue.ts";
+import { domainScores } from "../../db/schema/rankings.ts";
+import { results } from "../../db/schema/results.ts";
+import { domainEnum, type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
+import { findProfile, lockProfile } from "../profiles/queries.ts";
+import { listResultsWhere, type ResultWithWorkout } from "../results/queries.ts";
+import { updateComparisons } from "../results/rankings.ts";
+import type { Domain, DomainFitness, Fitness } from "./schemas.ts";
+import { MIN_SCORED_DOMAIN_COUNT, selectDomainResults, selectRecentBestResults } from "./scores.ts";
+import { getStrengthsAndWeaknesses } from "./strengths.ts";
+
+const SUGGESTIONS_PER_DOMAIN = 3;
+
+type DomainResult = DomainFitness["results"][number] & { domain: Domain };
+
+async function listDomainResults(db: Queryable, userId: string): Promise<DomainResult[]> {
+  const { rows } = await db.execute<{ domain: Domain; resultId: string; expiresOn: string }>(sql`
+    select domain, result_id as "resultId", expires_on as "expiresOn"
+    from (${selectDomainResults([userId])}) as domain_results
+    order by position
+  `);
+  const resultIds = rows.map((row) => row.resultId);
+  const resultRows = await listResultsWhere(db, inArray(results.id, resultIds));
+  return rows.flatMap(({ domain, resultId, expiresOn }) =>
+    resultRows.filter((result) => result.id === resultId).map((result) => ({ domain, result, expiresOn })),
+  );
+}
+
+/** In the catalogue's order, which starts with the best known. */
+function listUntriedBenchmarks(db: Queryable, userId: string): Promise<WorkoutRow[]> {
+  return db
+    .select(getTableColumns(workouts))
+    .from(benchmarkPositions)
+    .innerJoin(workouts, eq(workouts.id, benchmarkPositions.workoutId))
+    .where(
+      sql`${workouts.id} not in (select workout_id from (${selectRecentBestResults([userId])}) as recent)`,
+    )
+    .orderBy(benchmarkPositions.position);
+}
+
+/** Recomputes and stores the user's percentiles and scores, so that they follow the community and the calendar. */
+export function refreshFitness(db: Queryable, userId: string): Promise<Fitness> {
+  return db.transaction(async (tx) => {
+    await lockProfile(tx, userId);
+    await updateComparisons(tx, { userIds: [userId] });
+    const profile = await findProfile(tx, userId);
+    const scores = await tx
+      .select()
+      .from(domainScores)
+      .where(eq(domainScores.userId, userId))
+      .orderBy(domainScores.domain);
+    const domainResults = await listDomainResults(tx, userId);
+    const benchmarks = await listUntriedBenchmarks(tx, userId);
+    return {
+      fitnessLevel: profile?.fitnessLevel ?? null,
+      missingDomainCount: Math.max(0, MIN_SCORED_DOMAIN_COUNT - scores.length),
+      domains: domainEnum.enumValues.map((domain) => ({
+        domain,
+        score: scores.find((row) => row.domain === domain)?.score ?? null,
+        results: domainResults.filter((row) => row.domain === domain),
+        suggestedWorkouts: benchmarks
+          .filter((workout) => workout.domains.includes(domain))
+          .slice(0, SUGGESTIONS_PER_DOMAIN),
+      })),
+      ...getStrengthsAndWeaknesses(scores),
+    };
+  });
+}
+
+export function listBenchmarkRecords(db: Queryable, userId: string): Promise<ResultWithWorkout[]> {
+  return listResultsWhere(
+    db,
+    and(eq(results.userId, userId), eq(results.isPr, true), eq(workouts.isBenchmark, true)),
+  );
+}

@@ -1,0 +1,25 @@
+import { sql } from "drizzle-orm";
+import type { Queryable } from "../../db/connection.ts";
+import { results } from "../../db/schema/results.ts";
+import { BEST_RESULT_FIRST } from "../results/personalRecord.ts";
+import { isInScope, type ResultScope } from "../results/scope.ts";
+
+/** Unlike a PR, a best result can be a failed attempt: the users who passed are compared with those who did not. */
+export async function updateBestResults(tx: Queryable, scope: ResultScope): Promise<void> {
+  await tx.execute(sql`
+    delete from best_results
+    where result_id in (select id from results where ${isInScope(results, scope)} and not is_ranked)
+  `);
+  await tx.execute(sql`
+    insert into best_results as stored (user_id, workout_id, result_id, sort_key, performed_on, sex, birth_year)
+    select distinct on (user_id, workout_id) user_id, workout_id, results.id, sort_key, performed_on, sex, birth_year
+    from results
+    join profiles on profiles.id = results.user_id
+    where ${isInScope(results, scope)} and is_ranked
+    order by user_id, workout_id, ${BEST_RESULT_FIRST}
+    on conflict (user_id, workout_id) do update
+    set (result_id, sort_key, performed_on, sex, birth_year) =
+      (excluded.result_id, excluded.sort_key, excluded.performed_on, excluded.sex, excluded.birth_year)
+    where stored is distinct from excluded
+  `);
+}

@@ -1,0 +1,54 @@
+import { type SQL, sql } from "drizzle-orm";
+import type { Queryable } from "../../db/connection.ts";
+import { scoreDistribution } from "../../db/schema/rankings.ts";
+import { results } from "../../db/schema/results.ts";
+import type { PeriodicTask } from "../../maintenance/runTask.ts";
+import { isInScope, type ResultScope } from "../results/scope.ts";
+
+/** A percentile needs this many other users of the same sex on the workout. */
+export const MIN_OTHER_USER_COUNT = 20;
+
+export const scoreDistributionTask: PeriodicTask = {
+  name: "refresh_score_distribution",
+  intervalMinutes: 12 * 60,
+  run: (tx) => tx.refreshMaterializedView(scoreDistribution).concurrently(),
+};
+
+/**
+ * The percentile of a ranked result, as an SQL expression over the `results` and `profiles` rows of the enclosing query.
+ * A pool in `score_distribution` takes two index lookups, and any other pool is counted. The pool includes the user's own
+ * best result, which is never worse than this one, so only the divisor has to leave it out. `least` covers the case
+ * that the view still holds an older, worse best result.
+ */
+export const PERCENTILE: SQL = sql`round(coalesce(
+  (
+    select least(100, 100.0 * coalesce((
+      select worse.cumulative_count from score_distribution as worse
+      where worse.workout_id = results.workout_id and worse.sex = profiles.sex and worse.sort_key > results.sort_key
+      order by worse.sort_key limit 1
+    ), 0) / (pool.cumulative_count - 1))
+    from score_distribution as pool
+    where pool.workout_id = results.workout_id and pool.sex = profiles.sex
+    order by pool.sort_key limit 1
+  ),
+  (
+    select 100.0 * count(*) filter (where pool.sort_key > results.sort_key) / (count(*) - 1)
+    from best_results as pool
+    where pool.workout_id = results.workout_id and pool.sex = profiles.sex
+    having count(*) - 1 >= ${MIN_OTHER_USER_COUNT}
+  )
+), 2)`;
+
+export async function updatePercentiles(tx: Queryable, scope: ResultScope): Promise<void> {
+  await tx.execute(sql`
+    with computed as materialized (
+      select results.id, percentile as stored_percentile, case when is_ranked then ${PERCENTILE} end as percentile
+      from results
+      join profiles on profiles.id = results.user_id
+      where ${isInScope(results, scope)}
+    )
+    update results set percentile = computed.percentile
+    from computed
+    where results.id = computed.id and computed.percentile is distinct from computed.stored_percentile
+  `);
+}

@@ -1,0 +1,126 @@
+import { and, count, eq, type SQL, sql } from "drizzle-orm";
+import { z } from "zod";
+import type { Queryable } from "../../db/connection.ts";
+import { getOnlyRow } from "../../db/rows.ts";
+import { profiles } from "../../db/schema/profiles.ts";
+import { bestResults } from "../../db/schema/rankings.ts";
+import { type ResultRow, results } from "../../db/schema/results.ts";
+import { dateSchema } from "../../http/fields.ts";
+import { createPage, decodeCursor } from "../../http/pagination.ts";
+import type { Score } from "../results/schemas.ts";
+import { isOnLeaderboard, type LeaderboardSelection } from "./filter.ts";
+import { MIN_OTHER_USER_COUNT, PERCENTILE } from "./percentiles.ts";
+import type { Leaderboard, Standing } from "./schemas.ts";
+
+const PAGE_SIZE = 50;
+
+/** Ties go to the earlier date and then to the user id, so that no two users share a rank. */
+const LEADERBOARD_ORDER = [bestResults.sortKey, bestResults.performedOn, bestResults.userId];
+
+/** The position and rank of a page's last row, then the first page's `userCount` and the caller's rank. */
+const cursorSchema = z.tuple([
+  z.tuple([z.int(), dateSchema, z.uuid()]),
+  z.int32().positive(),
+  z.object({ userCount: z.int32(), rank: z.int32().nullable() }),
+]);
+
+type Position = [sortKey: number, performedOn: string, userId: string];
+type Entry = Score & Pick<ResultRow, "userId" | "rx" | "performedOn" | "sortKey"> & { displayName: string };
+
+interface RankAndCount {
+  rank: number | null;
+  userCount: number;
+}
+
+/** One snapshot for all statements, so that the rows, the rank and the count agree while others write. */
+const SNAPSHOT = { isolationLevel: "repeatable read", accessMode: "read only" } as const;
+
+function getPosition(entry: Entry): Position {
+  return [entry.sortKey, entry.performedOn, entry.userId];
+}
+
+function listEntries(db: Queryable, condition: SQL | undefined, limit: number): Promise<Entry[]> {
+  const { userId, timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey } = results;
+  const { displayName } = profiles;
+  return db
+    .select({ userId, displayName, timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey })
+    .from(bestResults)
+    .innerJoin(results, eq(results.id, bestResults.resultId))
+    .innerJoin(profiles, eq(profiles.id, bestResults.userId))
+    .where(condition)
+    .orderBy(...LEADERBOARD_ORDER)
+    .limit(limit);
+}
+
+/** Returns the user's best result if it matches `condition`, which names the workout. */
+export async function findEntry(
+  db: Queryable,
+  userId: string,
+  condition: SQL | undefined,
+): Promise<Entry | undefined> {
+  const [entry] = await listEntries(db, and(condition, eq(bestResults.userId, userId)), 1);
+  return entry;
+}
+
+/** Counts the leaderboard, and the rows up to the user's, in one index-only scan. */
+async function getRankAndCount(
+  db: Queryable,
+  userId: string,
+  selection: LeaderboardSelection,
+): Promise<RankAndCount> {
+  const condition = isOnLeaderboard(selection);
+  const entry = await findEntry(db, userId, condition);
+  const rank = entry
+    ? sql<number>`(count(*) filter (where ${LEADERBOARD_ORDER} <= ${getPosition(entry)}))::integer`
+    : sql<null>`null`;
+  return db.select({ rank, userCount: count() }).from(bestResults).where(condition).then(getOnlyRow);
+}
+
+export function getLeaderboard(
+  db: Queryable,
+  userId: string,
+  selection: LeaderboardSelection,
+  cursor: string | undefined,
+): Promise<Leaderboard> {
+  const [lastPosition, lastRank = 0, firstPageTotals] = decodeCursor(cursorSchema, cursor) ?? [];
+  return db.transaction(async (tx) => {
+    const totals = firstPageTotals ?? (await getRankAndCount(tx, userId, selection));
+    const ownEntry = await findEntry(tx, userId, eq(bestResults.workoutId, selection.workout.id));
+    const isAfterCursor = lastPosition && sql`${LEADERBOARD_ORDER} > ${lastPosition}`;
+    const entries = await listEntries(tx, and(isOnLeaderboard(selection), isAfterCursor), PAGE_SIZE + 1);
+    const rows = entries.map((entry, index) => ({ ...entry, rank: lastRank + index + 1 }));
+    return {
+      ...createPage(rows, PAGE_SIZE, (row) => [getPosition(row), row.rank, totals]),
+      currentUserRow: ownEntry ? { ...ownEntry, rank: totals.rank } : null,
+      userCount: totals.userCount,
+    };
+  }, SNAPSHOT);
+}
+
+export function getStanding(
+  db: Queryable,
+  userId: string,
+  { workout }: LeaderboardSelection,
+): Promise<Standing> {
+  return db.transaction(async (tx) => {
+    const { sex, percentile } = await tx
+      .select({
+        sex: profiles.sex,
+        percentile: sql<number | null>`case when results.id is not null then ${PERCENTILE}::float8 end`,
+      })
+      .from(profiles)
+      .leftJoin(bestResults, and(eq(bestResults.userId, profiles.id), eq(bestResults.workoutId, workout.id)))
+      .leftJoin(results, eq(results.id, bestResults.resultId))
+      .where(eq(profiles.id, userId))
+      .then(getOnlyRow);
+    const { rank, userCount } = await getRankAndCount(tx, userId, { workout, sex });
+    const otherUserCount = rank === null ? userCount : userCount - 1;
+    return {
+      sex,
+      rank,
+      userCount,
+      percentile,
+      missingUserCount: Math.max(0, MIN_OTHER_USER_COUNT - otherUserCount),
+    };
+  }, SNAPSHOT);
+}
