@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database, Queryable } from "../../db/connection.ts";
 import { benchmarkPositions } from "../../db/schema/catalogue.ts";
@@ -24,6 +25,8 @@ async function seedBenchmarks(db: Queryable): Promise<void> {
   await db
     .insert(benchmarkPositions)
     .values(benchmarks.map(({ id }, position) => ({ workoutId: id, position })));
+  // Without statistics, the planner overestimates this table and joins it by scanning all workouts.
+  await db.execute(sql`analyze ${benchmarkPositions}`);
 }
 
 export async function seedCatalogue(db: Database): Promise<void> {
