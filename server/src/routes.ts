@@ -2,6 +2,8 @@ import type { Route } from "./http/route.ts";
 import { authRoutes } from "./modules/auth/routes.ts";
 import { catalogueRoutes } from "./modules/catalogue/routes.ts";
 import { fitnessRoutes } from "./modules/fitness/routes.ts";
+import { foodEntryRoutes } from "./modules/food-entries/routes.ts";
+import { foodRoutes } from "./modules/foods/routes.ts";
 import { healthRoutes } from "./modules/health/routes.ts";
 import { leaderboardRoutes } from "./modules/leaderboards/routes.ts";
 import { measureRoutes } from "./modules/measures/routes.ts";
@@ -14,6 +16,8 @@ export const routes: Route[] = [
   ...authRoutes,
   ...catalogueRoutes,
   ...fitnessRoutes,
+  ...foodEntryRoutes,
+  ...foodRoutes,
   ...healthRoutes,
   ...leaderboardRoutes,
   ...measureRoutes,

@@ -9,6 +9,7 @@ const STATUS_BY_ERROR_CODE = {
   not_owner: 403,
   profile_required: 403,
   not_found: 404,
+  duplicate_barcode: 409,
   id_conflict: 409,
   owner_cannot_leave: 409,
   scoring_locked: 409,

@@ -1,0 +1,84 @@
+import { eq } from "drizzle-orm";
+import type { Queryable } from "../../db/connection.ts";
+import { foods } from "../../db/schema/foods.ts";
+import { ApiError, createIdConflictError } from "../../http/errors.ts";
+import { parseInput } from "../../http/validation.ts";
+import { normalizeBarcode } from "./barcode.ts";
+import { convertToPer100g, DEFAULT_SERVING_LABEL, macrosPer100Schema } from "./nutrition.ts";
+import { findFoodByBarcode, findVisibleFood, getVisibleFood } from "./queries.ts";
+import type { Food, FoodChanges, FoodInput, Nutrition, Serving } from "./schemas.ts";
+
+type FoodColumns = Nutrition & { name: string; brand: string | null; servings: Serving[] };
+
+interface FoodCreation {
+  food: Food;
+  outcome: "created" | "replayed" | "duplicate_barcode";
+}
+
+function convertToColumns(changes: FoodChanges): FoodColumns {
+  const { name, brand, basis, servingSize, servingLabel, kcal, proteinG, carbsG, fatG } = changes;
+  const macros = { kcal, proteinG, carbsG, fatG };
+  const nutrition =
+    basis === "serving" && servingSize ? convertToPer100g(macros, servingSize) : { basis, ...macros };
+  if (nutrition.basis !== "serving") {
+    parseInput(macrosPer100Schema, nutrition, "body");
+  }
+  const serving = { label: servingLabel ?? DEFAULT_SERVING_LABEL, size: servingSize ?? null };
+  const servings = basis === "serving" || servingSize ? [serving] : [];
+  return { name, brand: brand || null, servings, ...nutrition };
+}
+
+async function findExistingFood(
+  db: Queryable,
+  userId: string,
+  input: FoodInput,
+): Promise<FoodCreation | undefined> {
+  // The barcode is read first, so that a concurrent replay is never reported as a duplicate of itself.
+  const barcodeFood = input.barcode ? await findFoodByBarcode(db, userId, input.barcode) : undefined;
+  const replayedFood = await findVisibleFood(db, userId, input.id);
+  if (replayedFood?.isEditable) {
+    return { food: replayedFood, outcome: "replayed" };
+  }
+  return barcodeFood && { food: barcodeFood, outcome: "duplicate_barcode" };
+}
+
+export async function createFood(db: Queryable, userId: string, input: FoodInput): Promise<FoodCreation> {
+  const existingFood = await findExistingFood(db, userId, input);
+  if (existingFood) {
+    return existingFood;
+  }
+  const { rowCount } = await db
+    .insert(foods)
+    .values({
+      ...convertToColumns(input),
+      id: input.id,
+      source: input.barcode || input.brand ? "grocery" : "common",
+      publisher: "user",
+      barcode: input.barcode ? normalizeBarcode(input.barcode) : null,
+      contributedBy: userId,
+      ownerId: input.barcode ? null : userId,
+    })
+    .onConflictDoNothing();
+  if (rowCount === 1) {
+    return { food: await getVisibleFood(db, userId, input.id), outcome: "created" };
+  }
+  const concurrentFood = await findExistingFood(db, userId, input);
+  if (!concurrentFood) {
+    throw createIdConflictError(input.id);
+  }
+  return concurrentFood;
+}
+
+export async function updateFood(
+  db: Queryable,
+  userId: string,
+  foodId: string,
+  changes: FoodChanges,
+): Promise<Food> {
+  const food = await getVisibleFood(db, userId, foodId);
+  if (!food.isEditable) {
+    throw new ApiError("not_author", "Only the user who added a food can change it.");
+  }
+  await db.update(foods).set(convertToColumns(changes)).where(eq(foods.id, foodId));
+  return getVisibleFood(db, userId, foodId);
+}

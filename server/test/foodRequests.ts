@@ -1,0 +1,35 @@
+import { randomUUID } from "node:crypto";
+import type { FoodEntryInput } from "../src/modules/food-entries/schemas.ts";
+import type { Food, FoodInput } from "../src/modules/foods/schemas.ts";
+import type { TestUser } from "./testServer.ts";
+
+export const EATEN_ON = "2025-03-10";
+
+export function buildFoodInput(overrides: Partial<FoodInput> = {}) {
+  const values = { basis: "100g", kcal: 389, proteinG: 16.9, carbsG: 66.3, fatG: 6.9 };
+  return { id: randomUUID(), name: "Test oats", ...values, ...overrides };
+}
+
+export function buildFoodEntryInput(overrides: Partial<FoodEntryInput>) {
+  return { id: randomUUID(), eatenOn: EATEN_ON, meal: "breakfast", ...overrides };
+}
+
+export async function createFood(user: TestUser, overrides: Partial<FoodInput> = {}) {
+  const response = await user.api.post("/foods").send(buildFoodInput(overrides)).expect(201);
+  return response.body;
+}
+
+export async function createFoodEntry(user: TestUser, overrides: Partial<FoodEntryInput>) {
+  const response = await user.api.post("/food-entries").send(buildFoodEntryInput(overrides)).expect(201);
+  return response.body;
+}
+
+export async function listFoodEntries(user: TestUser) {
+  const response = await user.api.get("/food-entries").query({ from: EATEN_ON, to: EATEN_ON }).expect(200);
+  return response.body.items;
+}
+
+export async function searchFoods(user: TestUser, q: string, source?: string): Promise<Food[]> {
+  const response = await user.api.get("/foods").query({ q, source }).expect(200);
+  return response.body.items;
+}
