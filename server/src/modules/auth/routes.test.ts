@@ -1,46 +1,12 @@
-import { createHash } from "node:crypto";
-import { once } from "node:events";
-import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
 import { addDays, addMinutes } from "date-fns";
-import supertest from "supertest";
-import { afterAll, afterEach, describe, expect, test, vi } from "vitest";
-import { devConfig } from "../../../dev/config.ts";
-import { createLocalIdentityProvider } from "../../../dev/identity-provider/provider.ts";
+import { afterEach, describe, expect, test, vi } from "vitest";
+import { startTestIdentityProvider } from "../../../test/testIdentityProvider.ts";
 import { startTestServer } from "../../../test/testServer.ts";
 
-const providerServer = createServer().listen(0);
-await once(providerServer, "listening");
-const issuer = `http://localhost:${(providerServer.address() as AddressInfo).port}`;
-providerServer.on("request", createLocalIdentityProvider(issuer, devConfig.OIDC_CLIENT_ID));
+const { issuer, requestAuthorizationCode } = await startTestIdentityProvider();
 const server = await startTestServer({ OIDC_ISSUER: issuer });
 
-afterAll(() => void providerServer.close());
 afterEach(() => void vi.useRealTimers());
-
-async function requestAuthorizationCode(username: string) {
-  const codeVerifier = "v".repeat(43);
-  const redirectUri = "app.repmark://auth-callback";
-  const browser = supertest.agent(issuer);
-  const authorization = await browser.get("/auth").query({
-    client_id: devConfig.OIDC_CLIENT_ID,
-    redirect_uri: redirectUri,
-    response_type: "code",
-    scope: "openid",
-    code_challenge: createHash("sha256").update(codeVerifier).digest("base64url"),
-    code_challenge_method: "S256",
-  });
-  const login = await browser
-    .post(authorization.get("Location") ?? "")
-    .type("form")
-    .send({ username });
-  const callback = await browser.get(new URL(login.get("Location") ?? "").pathname);
-  return {
-    code: new URL(callback.get("Location") ?? "").searchParams.get("code"),
-    codeVerifier,
-    redirectUri,
-  };
-}
 
 async function signIn(username: string) {
   const response = await server.anonymousApi

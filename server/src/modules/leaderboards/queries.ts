@@ -15,7 +15,7 @@ import type { Leaderboard, Standing } from "./schemas.ts";
 const PAGE_SIZE = 50;
 
 /** Ties go to the earlier date and then to the user id, so that no two users share a rank. */
-const LEADERBOARD_ORDER = [bestResults.sortKey, bestResults.performedOn, bestResults.userId];
+export const LEADERBOARD_ORDER = [bestResults.sortKey, bestResults.performedOn, bestResults.userId];
 
 /** The position and rank of a page's last row, then the first page's `userCount` and the caller's rank. */
 const cursorSchema = z.tuple([

@@ -1,7 +1,9 @@
+import { eq } from "drizzle-orm";
 import { beforeEach, describe, expect, test } from "vitest";
 import { buildSquadInput, getDateDaysAgo } from "../../../test/builders.ts";
 import { createResult, createSquad, createWorkout } from "../../../test/requests.ts";
 import { startTestServer, type TestUser } from "../../../test/testServer.ts";
+import { workouts } from "../../db/schema/workouts.ts";
 
 const server = await startTestServer();
 let owner: TestUser;
@@ -20,6 +22,10 @@ async function getFeed(user: TestUser, query = {}) {
   return (await user.api.get(`/squads/${squad.id}/feed`).query(query).expect(200)).body;
 }
 
+function getSquadLeaderboard(user: TestUser) {
+  return user.api.get(`/leaderboard/${workoutId}`).query({ scope: "squad", squadId: squad.id });
+}
+
 async function createPrivateResult(user: TestUser) {
   const workout = await createWorkout(user, { visibility: "private" });
   await createResult(user, workout.id, { timeS: 300 });
@@ -35,7 +41,7 @@ describe("GET /squads/{id}/feed", () => {
     expect((await getFeed(newMember)).items).toMatchObject([{ id: result.id }]);
   });
 
-  test("exposes the name, workout, score and PR mark, and no other field", async () => {
+  test("exposes the name, workout, score, PR mark and rank, and no other field", async () => {
     const result = await createResult(owner, workoutId, { timeS: 262, notes: "Sore shoulder" });
 
     expect((await getFeed(member)).items).toEqual([
@@ -53,6 +59,7 @@ describe("GET /squads/{id}/feed", () => {
         isCapped: false,
         rx: true,
         isPr: true,
+        squadRank: 1,
       },
     ]);
   });
@@ -96,6 +103,50 @@ describe("GET /squads/{id}/feed", () => {
   });
 });
 
+describe("squadRank", () => {
+  test("is the member's rank on the squad leaderboard", async () => {
+    const thirdUser = await server.createUser();
+    await thirdUser.api.post("/squads/join").send({ inviteCode: squad.inviteCode }).expect(200);
+    await createResult(await server.createUser(), workoutId, { timeS: 100 });
+    await createResult(owner, workoutId, { timeS: 190, rx: false });
+    await createResult(member, workoutId, { timeS: 272, performedOn: getDateDaysAgo(1) });
+    await createResult(thirdUser, workoutId, { timeS: 272, performedOn: getDateDaysAgo(2) });
+
+    const { items } = await getFeed(member);
+
+    const { body: leaderboard } = await getSquadLeaderboard(member).expect(200);
+    expect(items).toMatchObject(
+      [owner, member, thirdUser].map(({ userId }, index) => ({ userId, squadRank: 3 - index })),
+    );
+    expect(leaderboard.items).toMatchObject(items.toReversed().map(({ userId }: TestUser) => ({ userId })));
+  });
+
+  test("follows the member's best result, even one that is older than the feed", async () => {
+    await createResult(owner, workoutId, { timeS: 200, performedOn: getDateDaysAgo(100) });
+    await createResult(member, workoutId, { timeS: 250, performedOn: getDateDaysAgo(1) });
+    await createResult(owner, workoutId, { timeS: 300 });
+
+    expect((await getFeed(member)).items).toMatchObject([
+      { timeS: 300, squadRank: 1 },
+      { timeS: 250, squadRank: 2 },
+    ]);
+  });
+
+  test("is counted for each workout separately", async () => {
+    await createResult(owner, workoutId, { timeS: 200 });
+    await createResult(member, (await createWorkout(member)).id, { timeS: 300 });
+
+    expect((await getFeed(member)).items).toMatchObject([{ squadRank: 1 }, { squadRank: 1 }]);
+  });
+
+  test("is null for a member whose only result is not ranked", async () => {
+    await server.db.update(workouts).set({ maxRankedScoreNorm: -100 }).where(eq(workouts.id, workoutId));
+    await createResult(owner, workoutId, { timeS: 42 });
+
+    expect((await getFeed(member)).items).toMatchObject([{ timeS: 42, squadRank: null }]);
+  });
+});
+
 describe("a removed member", () => {
   beforeEach(async () => {
     await createResult(member, workoutId, { timeS: 300 });
@@ -104,6 +155,10 @@ describe("a removed member", () => {
 
   test("loses the feed at once", async () => {
     await member.api.get(`/squads/${squad.id}/feed`).expect(404);
+  });
+
+  test("loses the squad leaderboard at once", async () => {
+    await getSquadLeaderboard(member).expect(404);
   });
 
   test("disappears from the feed", async () => {

@@ -1,11 +1,13 @@
 import { and, desc, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { profiles } from "../../db/schema/profiles.ts";
+import { bestResults } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
 import { squadMembers } from "../../db/schema/squads.ts";
 import { workouts } from "../../db/schema/workouts.ts";
 import { createPage, datedSortKeySchema, decodeCursor, type Page } from "../../http/pagination.ts";
-import type { SquadActivity } from "./schemas.ts";
+import { LEADERBOARD_ORDER } from "../leaderboards/queries.ts";
+import type { SquadActivity, SquadFeedItem } from "./schemas.ts";
 
 const FEED_DAY_COUNT = 30;
 const PAGE_SIZE = 30;
@@ -37,7 +39,7 @@ const activityColumns = {
 
 function isInFeed(): SQL | undefined {
   return and(
-    gte(results.performedOn, sql`current_date - ${FEED_DAY_COUNT}::integer`),
+    gte(results.performedOn, sql`(now() at time zone 'UTC')::date - ${FEED_DAY_COUNT}::integer`),
     eq(workouts.visibility, "public"),
   );
 }
@@ -57,11 +59,35 @@ export async function getLatestActivityBySquadId(
   return new Map(rows.map((row) => [row.squadId, row]));
 }
 
+async function addSquadRanks(
+  db: Queryable,
+  squadId: string,
+  activities: SquadActivity[],
+): Promise<SquadFeedItem[]> {
+  const workoutIds = [...new Set(activities.map((activity) => activity.workout.id))];
+  const order = sql.join(LEADERBOARD_ORDER, sql`, `);
+  const ranks = await db
+    .select({
+      userId: bestResults.userId,
+      workoutId: bestResults.workoutId,
+      rank: sql`row_number() over (partition by ${bestResults.workoutId} order by ${order})`.mapWith(Number),
+    })
+    .from(squadMembers)
+    .innerJoin(bestResults, eq(bestResults.userId, squadMembers.userId))
+    .where(and(eq(squadMembers.squadId, squadId), inArray(bestResults.workoutId, workoutIds)));
+  return activities.map((activity) => {
+    const match = ranks.find(
+      (row) => row.userId === activity.userId && row.workoutId === activity.workout.id,
+    );
+    return { ...activity, squadRank: match?.rank ?? null };
+  });
+}
+
 export async function listFeed(
   db: Queryable,
   squadId: string,
   cursor: string | undefined,
-): Promise<Page<SquadActivity>> {
+): Promise<Page<SquadFeedItem>> {
   const sortKey = decodeCursor(datedSortKeySchema, cursor);
   const rows = await db
     .select(activityColumns)
@@ -78,5 +104,6 @@ export async function listFeed(
     )
     .orderBy(...NEWEST_FIRST)
     .limit(PAGE_SIZE + 1);
-  return createPage(rows, PAGE_SIZE, (row) => [row.performedOn, row.createdAt, row.id]);
+  const page = createPage(rows, PAGE_SIZE, (row) => [row.performedOn, row.createdAt, row.id]);
+  return { ...page, items: await addSquadRanks(db, squadId, page.items) };
 }

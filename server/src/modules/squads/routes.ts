@@ -15,7 +15,7 @@ import { getJoinedSquad } from "./membership.ts";
 import { getSquadDetail, listJoinedSquads } from "./queries.ts";
 import {
   squadChangesSchema,
-  squadActivitySchema,
+  squadFeedItemSchema,
   squadInputSchema,
   squadJoinInputSchema,
   squadListSchema,
@@ -81,7 +81,7 @@ export const squadRoutes = [
     path: "/squads/{id}/feed",
     params: idParamsSchema,
     query: cursorQuerySchema,
-    responses: { 200: createPageSchema(squadActivitySchema) },
+    responses: { 200: createPageSchema(squadFeedItemSchema) },
     async handle({ userId, params, query }, { db }) {
       const squad = await getJoinedSquad(db, userId, params.id);
       return { status: 200, body: await listFeed(db, squad.id, query.cursor) };

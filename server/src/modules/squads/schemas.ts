@@ -24,7 +24,7 @@ export const squadTransferInputSchema = z
 
 export const squadMemberParamsSchema = idParamsSchema.extend({ userId: z.uuid() });
 
-export const squadActivitySchema = z
+const squadActivitySchema = z
   .object({
     id: z.uuid(),
     userId: z.uuid(),
@@ -40,6 +40,16 @@ export const squadActivitySchema = z
     isPr: z.boolean(),
   })
   .meta({ id: "SquadActivity", description: "A member's result on a public workout." });
+
+export const squadFeedItemSchema = z
+  .object({
+    ...squadActivitySchema.shape,
+    squadRank: z.int().nullable().meta({
+      description:
+        "The rank of the member's best result on the squad's unfiltered leaderboard; null without a ranked result.",
+    }),
+  })
+  .meta({ id: "SquadFeedItem" });
 
 const squadSummarySchema = z
   .object({
@@ -81,6 +91,7 @@ export const squadSchema = z
 
 export type Squad = z.output<typeof squadSchema>;
 export type SquadActivity = z.output<typeof squadActivitySchema>;
+export type SquadFeedItem = z.output<typeof squadFeedItemSchema>;
 export type SquadInput = z.output<typeof squadInputSchema>;
 export type SquadRole = z.output<typeof squadRoleSchema>;
 export type SquadSummary = z.output<typeof squadSummarySchema>;
