@@ -4,10 +4,13 @@ import { migrateDatabase } from "../src/db/migrate.ts";
 import { seedDatabase } from "../src/seed.ts";
 import { devConfig } from "./config.ts";
 import { createDatabaseIfMissing, dropDatabase } from "./databases.ts";
+import { loadDemo } from "./demo/loadDemo.ts";
 import { seedTestLogins, updateLocalIssuer } from "./testLogins.ts";
 
 await runCommand(async () => {
-  const { values: options } = parseArgs({ options: { reset: { type: "boolean" } } });
+  const { values: options } = parseArgs({
+    options: { reset: { type: "boolean" }, "no-demo": { type: "boolean" } },
+  });
   if (options.reset) {
     await dropDatabase(devConfig.DATABASE_URL);
   }
@@ -17,5 +20,8 @@ await runCommand(async () => {
     await seedDatabase(db);
     await updateLocalIssuer(db);
     await seedTestLogins(db);
+    if (!options["no-demo"]) {
+      await loadDemo(db);
+    }
   });
 });

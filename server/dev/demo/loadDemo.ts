@@ -1,0 +1,92 @@
+import { and, eq, getTableColumns, inArray, isNotNull } from "drizzle-orm";
+import type { PgInsertValue, PgTable } from "drizzle-orm/pg-core";
+import type { Database, Queryable } from "../../src/db/connection.ts";
+import { getOnlyRow } from "../../src/db/rows.ts";
+import { users } from "../../src/db/schema/auth.ts";
+import { type ProfileRow, profiles } from "../../src/db/schema/profiles.ts";
+import { results } from "../../src/db/schema/results.ts";
+import { workouts } from "../../src/db/schema/workouts.ts";
+import { runAllTasks } from "../../src/maintenance/tasks.ts";
+import { rebuildRankings } from "../../src/modules/results/rankings.ts";
+import { devConfig } from "../config.ts";
+import { generateAthletes } from "./athletes.ts";
+import { modelBenchmarks } from "./benchmarkModels.ts";
+import { generateCommunityResults } from "./communityResults.ts";
+import { generateCommunityWorkouts } from "./communityWorkouts.ts";
+import { createRandom } from "./random.ts";
+import { DEMO_ABILITIES, generateTrainingYear } from "./trainingYear.ts";
+
+/** No identity provider has this address, so no one can sign in as a generated athlete. */
+const GENERATED_ISSUER = "https://generated.invalid";
+
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 1000;
+
+async function insertRows<Table extends PgTable>(
+  tx: Queryable,
+  table: Table,
+  rows: PgInsertValue<Table>[],
+): Promise<void> {
+  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
+    await tx.insert(table).values(rows.slice(start, start + INSERT_BATCH_SIZE));
+  }
+}
+
+function getDemoProfile(db: Queryable): Promise<ProfileRow> {
+  return db
+    .select(getTableColumns(profiles))
+    .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.id))
+    .where(and(eq(users.issuer, devConfig.OIDC_ISSUER), eq(users.subject, "demo")))
+    .then(getOnlyRow);
+}
+
+async function insertDemoRows(tx: Queryable): Promise<void> {
+  const demoProfile = await getDemoProfile(tx);
+  const benchmarks = await tx
+    .select()
+    .from(workouts)
+    .where(eq(workouts.isBenchmark, true))
+    .orderBy(workouts.id);
+  const athletes = generateAthletes(createRandom(1));
+  const communityModels = generateCommunityWorkouts(createRandom(2), athletes);
+  const models = [...modelBenchmarks(benchmarks), ...communityModels];
+
+  await insertRows(
+    tx,
+    users,
+    athletes.map(({ id }) => ({ id, issuer: GENERATED_ISSUER, subject: id })),
+  );
+  await insertRows(tx, profiles, athletes);
+  await insertRows(
+    tx,
+    workouts,
+    communityModels.map((model) => model.workout),
+  );
+  await insertRows(tx, results, generateCommunityResults(createRandom(3), athletes, models));
+  await insertRows(
+    tx,
+    results,
+    generateTrainingYear(createRandom(4), { ...demoProfile, abilities: DEMO_ABILITIES }, models),
+  );
+}
+
+/** Loads the demo community once. A run that was interrupted is completed by the next. */
+export async function loadDemo(db: Database): Promise<void> {
+  const isGenerated = eq(users.issuer, GENERATED_ISSUER);
+  const generatedUserIds = db.select({ id: users.id }).from(users).where(isGenerated);
+  if (
+    (await db.$count(
+      profiles,
+      and(inArray(profiles.id, generatedUserIds), isNotNull(profiles.fitnessLevel)),
+    )) > 0
+  ) {
+    return;
+  }
+  console.log("Loading the demo community. This happens once.");
+  if ((await db.$count(users, isGenerated)) === 0) {
+    await db.transaction(insertDemoRows);
+  }
+  await rebuildRankings(db);
+  await runAllTasks(db);
+}

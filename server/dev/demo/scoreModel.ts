@@ -1,0 +1,84 @@
+import type { results } from "../../src/db/schema/results.ts";
+import type { WorkoutRow } from "../../src/db/schema/workouts.ts";
+import type { ResultChanges } from "../../src/modules/results/schemas.ts";
+import { computeScore } from "../../src/modules/results/score.ts";
+import type { Athlete } from "./athletes.ts";
+import { createDemoId, getDateDaysAgo } from "./random.ts";
+
+const KG_PER_POUND = 0.45359237;
+
+/** The work in a whole workout, for the reps that a capped athlete completes. */
+const CAPPED_WORKOUT_REP_COUNT = 150;
+
+export type NewResult = typeof results.$inferInsert;
+
+export interface ScoreModel {
+  /** The median score of women and of men, in seconds, rounds, reps or kilograms. For pass/fail, 1 passes. */
+  medians: [female: number, male: number];
+  /** The standard deviation as a share of the median. */
+  spread: number;
+  /** The share of all athletes who have logged the workout. */
+  popularity: number;
+  repsPerRound?: number;
+}
+
+export interface ModelledWorkout extends ScoreModel {
+  workout: WorkoutRow;
+}
+
+/** Rounds to what the athlete's plates allow. */
+export function roundLoad(loadKg: number, units: Athlete["units"]): number {
+  const incrementKg = units === "imperial" ? 5 * KG_PER_POUND : 2.5;
+  return Math.max(1, Math.round(loadKg / incrementKg)) * incrementKg;
+}
+
+function getAbility({ abilities }: Athlete, { domains }: WorkoutRow): number {
+  return domains.reduce((sum, domain) => sum + abilities[domain] / domains.length, 0);
+}
+
+/** Athletes far below the average scale a workout that has prescribed loads or skills. */
+export function needsScaling(athlete: Athlete, workout: WorkoutRow): boolean {
+  return workout.movements.length > 1 && getAbility(athlete, workout) < -1.4;
+}
+
+/** Returns the athlete's score on a day when they are `form` standard deviations above their ability. */
+export function modelScore(athlete: Athlete, model: ModelledWorkout, form: number): ResultChanges {
+  const { workout, medians, spread, repsPerRound = 20 } = model;
+  const median = medians[athlete.sex === "female" ? 0 : 1];
+  // The limit keeps the best generated scores within human reach.
+  const performance = 3.5 * Math.tanh((1.1 * getAbility(athlete, workout) + form) / 3.5);
+  const amount = median * Math.max(0.05, 1 + spread * performance);
+  switch (workout.scoring) {
+    case "time": {
+      const timeS = Math.round(median * Math.exp(-spread * performance));
+      return workout.timeCapS !== null && timeS > workout.timeCapS
+        ? { isCapped: true, reps: Math.floor((CAPPED_WORKOUT_REP_COUNT * workout.timeCapS) / timeS) }
+        : { timeS };
+    }
+    case "rounds_reps":
+      return { rounds: Math.floor(amount), reps: Math.floor((amount % 1) * repsPerRound) };
+    case "reps":
+      return { reps: Math.round(amount) };
+    case "load":
+      return { loadKg: roundLoad(amount, athlete.units) };
+    case "pass_fail":
+      return { passed: amount >= 1 };
+  }
+}
+
+export function buildResult(
+  athlete: Athlete,
+  workout: WorkoutRow,
+  daysAgo: number,
+  fields: ResultChanges,
+): NewResult {
+  return {
+    id: createDemoId(`${athlete.id} ${workout.id} ${daysAgo}`),
+    userId: athlete.id,
+    workoutId: workout.id,
+    performedOn: getDateDaysAgo(daysAgo),
+    rx: true,
+    ...fields,
+    ...computeScore(workout, fields),
+  };
+}
