@@ -12,6 +12,8 @@ export function createApp(dependencies: Dependencies): Router {
   app.use(
     pinoHttp({
       logger: dependencies.logger,
+      // PostgreSQL quotes the failing row in the detail of a constraint error.
+      redact: ["err.detail"],
       // Headers carry tokens and query strings carry search text, so neither is logged.
       serializers: {
         req: (request: { id: number; method: string; url: string }) => ({

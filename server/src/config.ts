@@ -24,12 +24,13 @@ export const serverConfigSchema = databaseConfigSchema.extend({
 
 export type ServerConfig = z.output<typeof serverConfigSchema>;
 
-/** Validates environment variables. The error names each invalid variable and never its value. */
+/** Validates environment variables, of which an empty one is not set. The error names each invalid variable and never its value. */
 export function parseConfig<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.output<Schema> {
-  const parsed = schema.safeParse(environment, {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ""));
+  const parsed = schema.safeParse(variables, {
     error: (issue) => (issue.input === undefined ? "is not set" : undefined),
   });
   if (!parsed.success) {

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import type { Server } from "node:http";
+import type { Server, ServerResponse } from "node:http";
 import express, { type RequestHandler } from "express";
 import type { Logger } from "pino";
 import { createApp } from "./app.ts";
@@ -37,12 +37,22 @@ export async function startServer(
   await once(httpServer, "listening");
   logger.info({ address: httpServer.address() }, "Server is listening");
 
-  async function stop(): Promise<void> {
+  // close() ends only the connections that are idle when it is called. A busy keep-alive one would stay open.
+  httpServer.on("request", (_request, response: ServerResponse) => {
+    response.once("close", () => {
+      if (!httpServer.listening) {
+        httpServer.closeIdleConnections();
+      }
+    });
+  });
+
+  async function drainAndClose(): Promise<void> {
     httpServer.close();
     await once(httpServer, "close");
     await db.$client.end();
     logger.info("Server has stopped");
   }
 
-  return { httpServer, dependencies, stop };
+  let stopPromise: Promise<void> | undefined;
+  return { httpServer, dependencies, stop: () => (stopPromise ??= drainAndClose()) };
 }

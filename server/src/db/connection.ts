@@ -9,6 +9,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
 
 export function connectDatabase(
   databaseUrl: string,
@@ -28,5 +29,15 @@ export function connectDatabase(
   pool.on("error", logConnectionError);
   pool.on("connect", (client) => client.on("error", logConnectionError));
 
-  return drizzle({ client: pool, casing: "snake_case" });
+  const db = drizzle({ client: pool, ...DRIZZLE_CONFIG });
+  // Drizzle never releases a client whose BEGIN fails, so PostgreSQL restarts would exhaust the pool.
+  db.transaction = async (operation, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, ...DRIZZLE_CONFIG }).transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
