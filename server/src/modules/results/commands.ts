@@ -42,9 +42,10 @@ export function updateResult(
   return db.transaction(async (tx) => {
     await lockProfile(tx, userId);
     const result = await getOwnResult(tx, userId, resultId);
+    const score = computeScore(result.workout, { ...result, ...changes }, { wasCapped: result.isCapped });
     await tx
       .update(results)
-      .set({ ...changes, ...computeScore(result.workout, { ...result, ...changes }) })
+      .set({ ...changes, ...score })
       .where(eq(results.id, resultId));
     await updateRankings(tx, { userIds: [userId], workoutId: result.workoutId });
     return getOwnResult(tx, userId, resultId);

@@ -64,8 +64,15 @@ function readScoreFields(workout: ScoringRules, input: ScoreInput): ScoreInput &
   }
 }
 
-/** Validates `input` against the workout's scoring and returns every score column. A higher `scoreNorm` is better. */
-export function computeScore(workout: ScoringRules, input: ScoreInput): ScoreColumns {
+/**
+ * Validates `input` against the workout's scoring and returns every score column. A higher `scoreNorm` is better.
+ * A result that `wasCapped` may stay capped, even if the workout's cap has been removed since.
+ */
+export function computeScore(
+  workout: ScoringRules,
+  input: ScoreInput,
+  { wasCapped = false } = {},
+): ScoreColumns {
   const fields = readScoreFields(workout, input);
   for (const name of Object.keys(EMPTY_SCORE_FIELDS) as ScoreFieldName[]) {
     const isSet = input[name] !== undefined && input[name] !== EMPTY_SCORE_FIELDS[name];
@@ -73,7 +80,7 @@ export function computeScore(workout: ScoringRules, input: ScoreInput): ScoreCol
       throw createValidationError({ [name]: ["Does not apply to the scoring of this result"] });
     }
   }
-  if (fields.isCapped && workout.timeCapS === null) {
+  if (fields.isCapped && !wasCapped && workout.timeCapS === null) {
     throw createValidationError({ isCapped: ["Requires a workout with timeCapS"] });
   }
   const isRanked = workout.maxRankedScoreNorm === null || fields.scoreNorm <= workout.maxRankedScoreNorm;

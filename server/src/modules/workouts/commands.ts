@@ -34,28 +34,31 @@ async function lockOwnWorkout(tx: Queryable, userId: string, workoutId: string):
   return getVisibleWorkout(tx, userId, workoutId, "update");
 }
 
-export async function createWorkout(
+export function createWorkout(
   db: Queryable,
   userId: string,
   input: WorkoutInput,
 ): Promise<{ workout: WorkoutRow; isCreated: boolean }> {
-  await assertKnownMovements(db, input.movements);
-  const [createdWorkout] = await db
-    .insert(workouts)
-    .values({ ...input, authorId: userId })
-    .onConflictDoNothing()
-    .returning();
-  if (createdWorkout) {
-    return { workout: createdWorkout, isCreated: true };
-  }
-  const [existingWorkout] = await db
-    .select()
-    .from(workouts)
-    .where(and(eq(workouts.id, input.id), eq(workouts.authorId, userId)));
-  if (!existingWorkout) {
-    throw createIdConflictError(input.id);
-  }
-  return { workout: existingWorkout, isCreated: false };
+  return db.transaction(async (tx) => {
+    await lockProfile(tx, userId);
+    await assertKnownMovements(tx, input.movements);
+    const [createdWorkout] = await tx
+      .insert(workouts)
+      .values({ ...input, authorId: userId })
+      .onConflictDoNothing()
+      .returning();
+    if (createdWorkout) {
+      return { workout: createdWorkout, isCreated: true };
+    }
+    const [existingWorkout] = await tx
+      .select()
+      .from(workouts)
+      .where(and(eq(workouts.id, input.id), eq(workouts.authorId, userId)));
+    if (!existingWorkout) {
+      throw createIdConflictError(input.id);
+    }
+    return { workout: existingWorkout, isCreated: false };
+  });
 }
 
 export function updateWorkout(
