@@ -7,11 +7,12 @@ export const idParamsSchema = z.object({ id: z.uuid() });
 /** A `Date` from a query, sent as an ISO 8601 string. */
 export const timestampSchema = z.date().meta({ type: "string", format: "date-time" });
 
-/** Trimmed text that PostgreSQL can store. */
+/** Trimmed text that PostgreSQL can store. A lone surrogate, such as half of a truncated emoji, becomes U+FFFD. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite((text) => text.replaceAll(/\p{Surrogate}/gu, "\uFFFD"))
     .min(minLength)
     .max(maxLength)
     .refine((text) => !text.includes("\0"), "Must not contain a NUL character");
