@@ -3,6 +3,7 @@ import type { Queryable } from "../../db/connection.ts";
 import { foods } from "../../db/schema/foods.ts";
 import { ApiError, createIdConflictError } from "../../http/errors.ts";
 import { parseInput } from "../../http/validation.ts";
+import { lockProfile } from "../profiles/queries.ts";
 import { normalizeBarcode } from "./barcode.ts";
 import { convertToPer100g, DEFAULT_SERVING_LABEL, macrosPer100Schema } from "./nutrition.ts";
 import { findFoodByBarcode, findVisibleFood, getVisibleFood } from "./queries.ts";
@@ -42,31 +43,34 @@ async function findExistingFood(
   return barcodeFood && { food: barcodeFood, outcome: "duplicate_barcode" };
 }
 
-export async function createFood(db: Queryable, userId: string, input: FoodInput): Promise<FoodCreation> {
-  const existingFood = await findExistingFood(db, userId, input);
-  if (existingFood) {
-    return existingFood;
-  }
-  const { rowCount } = await db
-    .insert(foods)
-    .values({
-      ...convertToColumns(input),
-      id: input.id,
-      source: input.barcode || input.brand ? "grocery" : "common",
-      publisher: "user",
-      barcode: input.barcode ? normalizeBarcode(input.barcode) : null,
-      contributedBy: userId,
-      ownerId: input.barcode ? null : userId,
-    })
-    .onConflictDoNothing();
-  if (rowCount === 1) {
-    return { food: await getVisibleFood(db, userId, input.id), outcome: "created" };
-  }
-  const concurrentFood = await findExistingFood(db, userId, input);
-  if (!concurrentFood) {
-    throw createIdConflictError(input.id);
-  }
-  return concurrentFood;
+export function createFood(db: Queryable, userId: string, input: FoodInput): Promise<FoodCreation> {
+  return db.transaction(async (tx) => {
+    await lockProfile(tx, userId);
+    const existingFood = await findExistingFood(tx, userId, input);
+    if (existingFood) {
+      return existingFood;
+    }
+    const { rowCount } = await tx
+      .insert(foods)
+      .values({
+        ...convertToColumns(input),
+        id: input.id,
+        source: input.barcode || input.brand ? "grocery" : "common",
+        publisher: "user",
+        barcode: input.barcode ? normalizeBarcode(input.barcode) : null,
+        contributedBy: userId,
+        ownerId: input.barcode ? null : userId,
+      })
+      .onConflictDoNothing();
+    if (rowCount === 1) {
+      return { food: await getVisibleFood(tx, userId, input.id), outcome: "created" };
+    }
+    const concurrentFood = await findExistingFood(tx, userId, input);
+    if (!concurrentFood) {
+      throw createIdConflictError(input.id);
+    }
+    return concurrentFood;
+  });
 }
 
 export async function updateFood(

@@ -5,7 +5,7 @@ import { results } from "../../db/schema/results.ts";
 import { squads } from "../../db/schema/squads.ts";
 import { workouts } from "../../db/schema/workouts.ts";
 import { isJoinedBy } from "../squads/membership.ts";
-import { findProfile, lockProfile } from "./queries.ts";
+import { findProfile, lockProfile, lockUser } from "./queries.ts";
 
 /** Deletes the user's workouts on which no other user has a result. That includes every private one. */
 async function deleteUnsharedWorkouts(tx: Queryable, userId: string): Promise<void> {
@@ -21,6 +21,7 @@ async function deleteUnsharedWorkouts(tx: Queryable, userId: string): Promise<vo
 /** Foreign keys delete the rest of the user's rows with the `users` row, and clear the author of shared rows. */
 export function deleteAccount(db: Queryable, userId: string): Promise<void> {
   return db.transaction(async (tx) => {
+    await lockUser(tx, userId);
     if (await findProfile(tx, userId)) {
       await lockProfile(tx, userId);
       // Locking in id order prevents a deadlock between two users who are members of each other's squads.

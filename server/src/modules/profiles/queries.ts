@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { getOnlyRow } from "../../db/rows.ts";
+import { users } from "../../db/schema/auth.ts";
 import { type ProfileRow, profiles } from "../../db/schema/profiles.ts";
 import { ApiError } from "../../http/errors.ts";
 import { updateRankings } from "../results/rankings.ts";
@@ -11,11 +12,23 @@ export async function findProfile(db: Queryable, userId: string): Promise<Profil
   return profile ?? null;
 }
 
+function createAccountDeletedError(): ApiError {
+  return new ApiError("account_deleted", "The account was deleted during the request.");
+}
+
+/** For a transaction that creates or deletes the profile, which may not exist. Take this lock before the profile's. */
+export async function lockUser(tx: Queryable, userId: string): Promise<void> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for("no key update");
+  if (!user) {
+    throw createAccountDeletedError();
+  }
+}
+
 /** Serializes the transactions of one user. Take this lock before any other, so that locks have one order. */
 export async function lockProfile(tx: Queryable, userId: string): Promise<ProfileRow> {
   const [profile] = await tx.select().from(profiles).where(eq(profiles.id, userId)).for("no key update");
   if (!profile) {
-    throw new ApiError("account_deleted", "The account was deleted during the request.");
+    throw createAccountDeletedError();
   }
   return profile;
 }
@@ -23,6 +36,7 @@ export async function lockProfile(tx: Queryable, userId: string): Promise<Profil
 /** Leaderboards filter by sex and birth year, and percentiles depend on sex. The upsert takes the profile lock. */
 export function saveProfile(db: Queryable, userId: string, input: ProfileInput): Promise<ProfileRow> {
   return db.transaction(async (tx) => {
+    await lockUser(tx, userId);
     await tx
       .insert(profiles)
       .values({ id: userId, ...input })
