@@ -1,0 +1,73 @@
+import { expect, test } from "vitest";
+import { rebuildRankings } from "../../src/modules/results/rankings.ts";
+import { buildProfileInput } from "../builders.ts";
+import { createResult, createWorkout } from "../requests.ts";
+import { startTestServer, type TestUser } from "../testServer.ts";
+import { buildRepScores, getJson } from "./community.ts";
+
+const server = await startTestServer();
+
+async function createUserAndWorkout() {
+  const user = await server.createUser();
+  return { user, workout: await createWorkout(user, { scoring: "reps", domains: ["power"] }) };
+}
+
+async function listRecordReps(user: TestUser) {
+  const { items } = await getJson(user, "/results");
+  return items
+    .filter((result: { isPr: boolean }) => result.isPr)
+    .map((result: { reps: number }) => result.reps);
+}
+
+test("ranks 32 users who create, edit and delete results on one workout at once", async () => {
+  const { user: viewer, workout } = await createUserAndWorkout();
+  const writers = await Promise.all(Array.from({ length: 32 }, () => server.createUser()));
+
+  await Promise.all(
+    writers.map(async (writer, index) => {
+      const keptResult = await createResult(writer, workout.id, { reps: index });
+      const deletedResult = await createResult(writer, workout.id, { reps: 500 });
+      await writer.api
+        .patch(`/results/${keptResult.id}`)
+        .send({ reps: 100 - index })
+        .expect(200);
+      await writer.api.delete(`/results/${deletedResult.id}`).expect(204);
+    }),
+  );
+
+  const { items } = await getJson(viewer, `/leaderboard/${workout.id}`);
+  expect(items).toMatchObject(
+    writers.map(({ userId }, index) => ({ userId, rank: index + 1, reps: 100 - index })),
+  );
+});
+
+test("keeps one PR when the devices of one user create and delete results at once", async () => {
+  const { user, workout } = await createUserAndWorkout();
+  const formerRecord = await createResult(user, workout.id, { reps: 500 });
+
+  await Promise.all([
+    ...buildRepScores(20).map((score) => createResult(user, workout.id, score)),
+    user.api.delete(`/results/${formerRecord.id}`).expect(204),
+  ]);
+
+  expect(await listRecordReps(user)).toEqual([20]);
+});
+
+test("keeps the leaderboard right when results race a profile change, fitness reads and a rebuild", async () => {
+  const { user, workout } = await createUserAndWorkout();
+
+  await Promise.all([
+    ...buildRepScores(10).flatMap((score) => [
+      createResult(user, workout.id, score),
+      getJson(user, "/me/fitness"),
+    ]),
+    user.api
+      .put("/me")
+      .send(buildProfileInput({ sex: "male" }))
+      .expect(200),
+    rebuildRankings(server.db),
+  ]);
+
+  const { items } = await getJson(user, `/leaderboard/${workout.id}`, { sex: "male" });
+  expect(items).toMatchObject([{ userId: user.userId, reps: 10 }]);
+});

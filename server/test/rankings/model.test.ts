@@ -1,0 +1,73 @@
+import { beforeAll, describe, expect, test } from "vitest";
+import { startTestServer } from "../testServer.ts";
+import { getAllPages, getJson } from "./community.ts";
+import { getFitness, getLeaderboard, getPercentile, listRecordIds } from "./model.ts";
+import { runScenario, type Scenario } from "./scenario.ts";
+
+const server = await startTestServer();
+
+const AGE_BRACKETS = ["14-17", "18-34", "35-39", "40-44", "45-49", "50-54", "55-59", "60-64", "65-plus"];
+
+const FILTERS = [undefined, ...AGE_BRACKETS].flatMap((age) =>
+  [undefined, "female", "male"].flatMap((sex) =>
+    [false, true].flatMap((rx) => ["world", "squad"].map((scope) => ({ age, sex, rx, scope }))),
+  ),
+);
+
+describe.each([1, 2, 3])("after the random writes of seed %i", (seed) => {
+  let scenario: Scenario;
+
+  beforeAll(async () => {
+    scenario = await runScenario(server, seed);
+  });
+
+  async function listStoredResults() {
+    const pages = await Promise.all(scenario.users.map((user) => getAllPages(user, "/results")));
+    return pages.flatMap((page) => page.items);
+  }
+
+  test.each([0, 1, 2, 3, 4])("every filter of leaderboard %i equals the model", async (workoutIndex) => {
+    const { users, workouts, results, squadId } = scenario;
+    const workoutId = workouts[workoutIndex].id;
+    const members = users.filter((user) => user.isSquadMember);
+
+    for (const [index, viewer] of members.entries()) {
+      const viewerFilters = FILTERS.filter(
+        (_, filterIndex) => (filterIndex + workoutIndex) % members.length === index,
+      );
+      await Promise.all(
+        viewerFilters.map(async (filter) => {
+          const leaderboard = await getAllPages(viewer, `/leaderboard/${workoutId}`, { ...filter, squadId });
+          expect(leaderboard, JSON.stringify(filter)).toMatchObject(
+            getLeaderboard(results, workoutId, viewer, filter),
+          );
+        }),
+      );
+    }
+  });
+
+  test("the PRs equal the model", async () => {
+    const recordIds = (await listStoredResults()).filter((result) => result.isPr).map((result) => result.id);
+
+    expect(recordIds.sort()).toEqual(listRecordIds(scenario.results).sort());
+  });
+
+  test("the domain scores and fitness levels equal the model", async () => {
+    const { users, results } = scenario;
+
+    const fitnesses = await Promise.all(users.map((user) => getJson(user, "/me/fitness")));
+
+    expect(fitnesses).toMatchObject(users.map((user) => getFitness(results, user)));
+  });
+
+  test("the percentiles equal the model once each user has read their fitness", async () => {
+    const { users, results } = scenario;
+
+    await Promise.all(users.map((user) => getJson(user, "/me/fitness")));
+
+    const storedResults = await listStoredResults();
+    expect(new Map(storedResults.map((result) => [result.id, result.percentile]))).toEqual(
+      new Map(results.map((result) => [result.id, getPercentile(results, result)])),
+    );
+  });
+});
