@@ -3,6 +3,7 @@ import type { PgInsertValue, PgTable } from "drizzle-orm/pg-core";
 import type { Database, Queryable } from "../../src/db/connection.ts";
 import { getOnlyRow } from "../../src/db/rows.ts";
 import { users } from "../../src/db/schema/auth.ts";
+import { bodyMeasures } from "../../src/db/schema/measures.ts";
 import { type ProfileRow, profiles } from "../../src/db/schema/profiles.ts";
 import { results } from "../../src/db/schema/results.ts";
 import { workouts } from "../../src/db/schema/workouts.ts";
@@ -13,7 +14,9 @@ import { generateAthletes } from "./athletes.ts";
 import { modelBenchmarks } from "./benchmarkModels.ts";
 import { generateCommunityResults } from "./communityResults.ts";
 import { generateCommunityWorkouts } from "./communityWorkouts.ts";
+import { generateMeasures } from "./measures.ts";
 import { createRandom } from "./random.ts";
+import { insertSquads } from "./squads.ts";
 import { DEMO_ABILITIES, generateTrainingYear } from "./trainingYear.ts";
 
 /** No identity provider has this address, so no one can sign in as a generated athlete. */
@@ -64,11 +67,14 @@ async function insertDemoRows(tx: Queryable): Promise<void> {
     communityModels.map((model) => model.workout),
   );
   await insertRows(tx, results, generateCommunityResults(createRandom(3), athletes, models));
-  await insertRows(
-    tx,
-    results,
-    generateTrainingYear(createRandom(4), { ...demoProfile, abilities: DEMO_ABILITIES }, models),
+  const demoResults = generateTrainingYear(
+    createRandom(4),
+    { ...demoProfile, abilities: DEMO_ABILITIES },
+    models,
   );
+  await insertRows(tx, results, demoResults);
+  await insertSquads(tx, createRandom(5), { demoUserId: demoProfile.id, demoResults, athletes, models });
+  await insertRows(tx, bodyMeasures, generateMeasures(createRandom(6), demoProfile.id));
 }
 
 /** Loads the demo community once. A run that was interrupted is completed by the next. */

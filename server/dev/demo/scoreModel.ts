@@ -5,7 +5,7 @@ import { computeScore } from "../../src/modules/results/score.ts";
 import type { Athlete } from "./athletes.ts";
 import { createDemoId, getDateDaysAgo } from "./random.ts";
 
-const KG_PER_POUND = 0.45359237;
+export const KG_PER_POUND = 0.45359237;
 
 /** The work in a whole workout, for the reps that a capped athlete completes. */
 const CAPPED_WORKOUT_REP_COUNT = 150;
