@@ -1,10 +1,16 @@
 import type { Queryable } from "../db/connection.ts";
+import { refreshFoodWordsTask, updateFoodPopularityTask } from "../modules/foods/tasks.ts";
 import { refreshWorkoutSearchTask } from "../modules/workouts/discovery/refreshTask.ts";
 import { scoreDistributionTask } from "../modules/leaderboards/percentiles.ts";
 import { type PeriodicTask, runTask } from "./runTask.ts";
 
 /** The work that the server repeats, in order. A concurrent view refresh needs a unique index on the view. */
-export const PERIODIC_TASKS: PeriodicTask[] = [scoreDistributionTask, refreshWorkoutSearchTask];
+export const PERIODIC_TASKS: PeriodicTask[] = [
+  scoreDistributionTask,
+  refreshWorkoutSearchTask,
+  refreshFoodWordsTask,
+  updateFoodPopularityTask,
+];
 
 export async function runAllTasks(db: Queryable): Promise<void> {
   for (const task of PERIODIC_TASKS) {

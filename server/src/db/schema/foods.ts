@@ -6,6 +6,7 @@ import {
   jsonb,
   numeric,
   pgEnum,
+  pgMaterializedView,
   pgTable,
   smallint,
   text,
@@ -36,6 +37,8 @@ export const foods = pgTable(
     extCode: text(),
     name: text().notNull(),
     brand: text(),
+    /** Further names that search matches and the app does not show: "hot dog" for a frankfurter. */
+    keywords: text().notNull().default(""),
     /** In the canonical form of `normalizeBarcode`. */
     barcode: text(),
     /** The amount that `kcal`, `proteinG`, `carbsG` and `fatG` describe. */
@@ -63,7 +66,9 @@ export const foods = pgTable(
     searchBrand: text()
       .notNull()
       .generatedAlwaysAs(sql`normalize_search_text(coalesce(brand, ''))`),
-    searchVector: tsvector().generatedAlwaysAs(sql`build_prefix_vector(coalesce(brand, '') || ' ' || name)`),
+    searchVector: tsvector().generatedAlwaysAs(
+      sql`build_prefix_vector(coalesce(brand, '') || ' ' || name || ' ' || keywords)`,
+    ),
     /** Search reads tier after tier, from 0 (short names, popular foods), until it has enough candidates. */
     searchTier: integer().generatedAlwaysAs(
       sql.raw(
@@ -84,5 +89,11 @@ export const foods = pgTable(
       .with({ gin_pending_list_limit: 256 }),
   ],
 );
+
+/** The vocabulary for typo correction. The migration `foods` creates it. */
+export const foodWords = pgMaterializedView("food_words", {
+  word: text().notNull(),
+  rowCount: integer("row_count").notNull(),
+}).existing();
 
 export type NewFoodRow = typeof foods.$inferInsert;

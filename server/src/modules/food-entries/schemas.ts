@@ -8,6 +8,7 @@ import {
   kcalPerServingSchema,
   macroPerServingSchema,
   macrosSchema,
+  MAX_NAME_LENGTH,
   nutritionSchema,
   servingSchema,
 } from "../foods/schemas.ts";
@@ -18,7 +19,7 @@ const mealSchema = z.enum(mealEnum.enumValues).meta({ id: "Meal" });
 
 const quickAddSchema = z
   .object({
-    name: createTextSchema(0, 200).optional(),
+    name: createTextSchema(0, MAX_NAME_LENGTH).optional(),
     kcal: kcalPerServingSchema,
     proteinG: macroPerServingSchema.optional(),
     carbsG: macroPerServingSchema.optional(),

@@ -9,7 +9,7 @@ const CANDIDATE_COUNT_PER_SOURCE = 200;
 
 /** `build_prefix_vector` stores each prefix as a lexeme, so a prefix costs one index key, however common it is. */
 function buildPrefixQuery(terms: QueryTerm[]): string {
-  return matchAll(terms.map(({ prefix, forms }) => matchAny([`${prefix}*`, ...forms].map(quoteLexeme))));
+  return matchAll(terms.map(({ prefix, spellings }) => matchAny([`${prefix}*`, ...spellings.flat()].map(quoteLexeme))));
 }
 
 /**
@@ -26,7 +26,7 @@ export async function findCandidates(
   const isMatch = sql`search_vector @@ ${buildPrefixQuery(terms)}::tsquery`;
   const columns = sql`
     id, source, search_head as head, search_details as details, search_brand as brand,
-    prominence, user_count as "userCount", contributed_by is not distinct from ${userId} as "isOwn"
+    kcal, prominence, user_count as "userCount", contributed_by is not distinct from ${userId} as "isOwn"
   `;
   // The order of the ordinality needs no sort, which lets the limit end the loop over the tiers.
   const { rows } = await db.execute<Candidate>(sql`

@@ -3,13 +3,16 @@ import { foodPublisherEnum, foodSourceEnum, nutritionBasisEnum } from "../../db/
 import { errorSchema } from "../../http/errors.ts";
 import { createTextSchema } from "../../http/fields.ts";
 
+export const MAX_NAME_LENGTH = 200;
+export const MAX_BRAND_LENGTH = 100;
+export const MAX_SERVING_LABEL_LENGTH = 100;
 export const MAX_KCAL_PER_100 = 900;
 const MAX_PORTION_SIZE = 5000;
 
 export const foodSourceSchema = z.enum(foodSourceEnum.enumValues).meta({ id: "FoodSource" });
-export const foodNameSchema = createTextSchema(1, 200).meta({ id: "FoodName" });
-export const brandSchema = createTextSchema(0, 100);
-export const servingLabelSchema = createTextSchema(1, 100);
+const foodNameSchema = createTextSchema(1, MAX_NAME_LENGTH).meta({ id: "FoodName" });
+const brandSchema = createTextSchema(0, MAX_BRAND_LENGTH);
+const servingLabelSchema = createTextSchema(1, MAX_SERVING_LABEL_LENGTH);
 
 export const barcodeSchema = z
   .string()
