@@ -5,6 +5,7 @@ import { seedDatabase } from "../src/seed.ts";
 import { devConfig } from "./config.ts";
 import { createDatabaseIfMissing, dropDatabase } from "./databases.ts";
 import { loadDemo } from "./demo/loadDemo.ts";
+import { loadDemoProducts } from "./demoProducts.ts";
 import { seedTestLogins, updateLocalIssuer } from "./testLogins.ts";
 
 await runCommand(async () => {
@@ -22,6 +23,7 @@ await runCommand(async () => {
     await seedTestLogins(db);
     if (!options["no-demo"]) {
       await loadDemo(db);
+      await loadDemoProducts(db);
     }
   });
 });

@@ -9,7 +9,9 @@ const CANDIDATE_COUNT_PER_SOURCE = 200;
 
 /** `build_prefix_vector` stores each prefix as a lexeme, so a prefix costs one index key, however common it is. */
 function buildPrefixQuery(terms: QueryTerm[]): string {
-  return matchAll(terms.map(({ prefix, spellings }) => matchAny([`${prefix}*`, ...spellings.flat()].map(quoteLexeme))));
+  return matchAll(
+    terms.map(({ prefix, spellings }) => matchAny([`${prefix}*`, ...spellings.flat()].map(quoteLexeme))),
+  );
 }
 
 /**

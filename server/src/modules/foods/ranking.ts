@@ -52,7 +52,9 @@ const PLAIN_WORDS = new Set(
 /** Words that describe a preserved, substitute or unfinished form, which a query without them rarely means. */
 const PROCESSED_WORDS = new Set(
   `breaded candied canned concentrate condensed dehydrated dried dry evaporated flakes fortified frozen
-  imitation industrial instant meatless mix pickled powder sprouted substitute sweetened unprepared`.split(/\s+/),
+  imitation industrial instant meatless mix pickled powder sprouted substitute sweetened unprepared`.split(
+    /\s+/,
+  ),
 );
 
 function splitWords(text: string): string[] {
@@ -112,7 +114,11 @@ function computeCost(candidate: Candidate, terms: QueryTerm[], variantCounts: Ma
   return sumValues([
     ...terms.map((term) => getTermCost(term, fields)),
     ...headWords.map((word, index) =>
-      getExtraWordCost(terms, word, index === headWords.length - 1 ? COSTS.unmatchedNoun : COSTS.unmatchedHeadWord),
+      getExtraWordCost(
+        terms,
+        word,
+        index === headWords.length - 1 ? COSTS.unmatchedNoun : COSTS.unmatchedHeadWord,
+      ),
     ),
     ...detailWords.map((word) => getExtraWordCost(terms, word, COSTS.unmatchedDetailWord)),
     COSTS.source[candidate.source],

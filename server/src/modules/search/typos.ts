@@ -7,7 +7,12 @@ const MAX_CORRECTION_COUNT = 3;
 /** A number has no typo to correct: 17.1 and 17.2 are different things. */
 const CORRECTABLE_WORD_PATTERN = /^\p{L}{3,40}$/u;
 
-async function findSimilarWords(db: Queryable, wordTable: SQLWrapper, word: string, minFrequencyRatio: number): Promise<string[]> {
+async function findSimilarWords(
+  db: Queryable,
+  wordTable: SQLWrapper,
+  word: string,
+  minFrequencyRatio: number,
+): Promise<string[]> {
   const maxEditDistance = word.length > 3 ? 2 : 1;
   // Swapped letters leave a short word few common trigrams, so words with the same initial are candidates too.
   const { rows } = await db.execute<{ word: string }>(sql`

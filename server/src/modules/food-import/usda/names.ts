@@ -84,7 +84,10 @@ export function parseDescription(description: string, manufacturer = ""): Parsed
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     cleanText(description),
   );
-  const allSegments = text.split(/[,;] (?![^(]*\))/).map((segment) => segment.trim()).filter(Boolean);
+  const allSegments = text
+    .split(/[,;] (?![^(]*\))/)
+    .map((segment) => segment.trim())
+    .filter(Boolean);
   const category = (allSegments.length > 1 && CATEGORY_PATTERN.exec(allSegments[0] ?? "")?.[0]) || "";
   const { brand, segments } = extractBrand(allSegments.slice(category ? 1 : 0), category !== "");
   return {
