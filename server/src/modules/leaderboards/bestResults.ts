@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { results } from "../../db/schema/results.ts";
 import { BEST_RESULT_FIRST } from "../results/personalRecord.ts";
-import { isInScope, type ResultScope } from "../results/scope.ts";
+import { isInScope, joinProfiles, type ResultScope } from "../results/scope.ts";
 
 /** Unlike a PR, a best result can be a failed attempt: the users who passed are compared with those who did not. */
 export async function updateBestResults(tx: Queryable, scope: ResultScope): Promise<void> {
@@ -14,7 +14,7 @@ export async function updateBestResults(tx: Queryable, scope: ResultScope): Prom
     insert into best_results as stored (user_id, workout_id, result_id, sort_key, performed_on, sex, birth_year)
     select distinct on (user_id, workout_id) user_id, workout_id, results.id, sort_key, performed_on, sex, birth_year
     from results
-    join profiles on profiles.id = results.user_id
+    ${joinProfiles(scope)}
     where ${isInScope(results, scope)} and is_ranked
     order by user_id, workout_id, ${BEST_RESULT_FIRST}
     on conflict (user_id, workout_id) do update

@@ -3,7 +3,7 @@ import type { Queryable } from "../../db/connection.ts";
 import { scoreDistribution } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
 import type { PeriodicTask } from "../../maintenance/runTask.ts";
-import { isInScope, type ResultScope } from "../results/scope.ts";
+import { isInScope, joinProfiles, type ResultScope } from "../results/scope.ts";
 
 /** A percentile needs this many other users of the same sex on the workout. */
 export const MIN_OTHER_USER_COUNT = 20;
@@ -44,7 +44,7 @@ export async function updatePercentiles(tx: Queryable, scope: ResultScope): Prom
     with computed as materialized (
       select results.id, percentile as stored_percentile, case when is_ranked then ${PERCENTILE} end as percentile
       from results
-      join profiles on profiles.id = results.user_id
+      ${joinProfiles(scope)}
       where ${isInScope(results, scope)}
     )
     update results set percentile = computed.percentile

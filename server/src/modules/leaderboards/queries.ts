@@ -39,17 +39,17 @@ function getPosition(entry: Entry): Position {
   return [entry.sortKey, entry.performedOn, entry.userId];
 }
 
-function listEntries(db: Queryable, condition: SQL | undefined, limit: number): Promise<Entry[]> {
+function listEntries(db: Queryable, condition: SQL | undefined, limit?: number): Promise<Entry[]> {
   const { userId, timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey } = results;
   const { displayName } = profiles;
-  return db
+  const query = db
     .select({ userId, displayName, timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey })
     .from(bestResults)
     .innerJoin(results, eq(results.id, bestResults.resultId))
     .innerJoin(profiles, eq(profiles.id, bestResults.userId))
     .where(condition)
-    .orderBy(...LEADERBOARD_ORDER)
-    .limit(limit);
+    .orderBy(...LEADERBOARD_ORDER);
+  return limit === undefined ? query : query.limit(limit);
 }
 
 /** Returns the user's best result if it matches `condition`, which names the workout. */
@@ -58,7 +58,8 @@ export async function findEntry(
   userId: string,
   condition: SQL | undefined,
 ): Promise<Entry | undefined> {
-  const [entry] = await listEntries(db, and(condition, eq(bestResults.userId, userId)), 1);
+  // With a limit, the planner can walk the leaderboard index up to the user instead of reading the primary key.
+  const [entry] = await listEntries(db, and(condition, eq(bestResults.userId, userId)));
   return entry;
 }
 

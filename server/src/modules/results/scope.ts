@@ -1,4 +1,5 @@
 import { and, type Column, eq, type SQL, sql } from "drizzle-orm";
+import { profiles } from "../../db/schema/profiles.ts";
 
 /** The results whose derived data a statement updates: one user's for a request, a batch of users' for a rebuild. */
 export interface ResultScope {
@@ -19,4 +20,9 @@ export function isInScope(
     isAnyUser(table.userId, userIds),
     workoutId === undefined ? undefined : eq(table.workoutId, workoutId),
   );
+}
+
+/** Joins `profiles` to `results`. The condition repeats the user ids, so that the planner never scans all profiles. */
+export function joinProfiles({ userIds }: ResultScope): SQL {
+  return sql`join profiles on profiles.id = results.user_id and ${isAnyUser(profiles.id, userIds)}`;
 }
