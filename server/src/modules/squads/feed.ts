@@ -48,13 +48,21 @@ export async function getLatestActivityBySquadId(
   db: Queryable,
   squadIds: string[],
 ): Promise<Map<string, SquadActivity>> {
+  // Reads one index entry for each member, instead of all of their results in the feed.
+  const latestResultId = db
+    .select({ id: results.id })
+    .from(results)
+    .innerJoin(workouts, eq(workouts.id, results.workoutId))
+    .where(and(eq(results.userId, squadMembers.userId), isInFeed()))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1);
   const rows = await db
     .selectDistinctOn([squadMembers.squadId], { squadId: squadMembers.squadId, ...activityColumns })
     .from(squadMembers)
     .innerJoin(profiles, eq(profiles.id, squadMembers.userId))
-    .innerJoin(results, eq(results.userId, squadMembers.userId))
+    .innerJoin(results, eq(results.id, latestResultId))
     .innerJoin(workouts, eq(workouts.id, results.workoutId))
-    .where(and(inArray(squadMembers.squadId, squadIds), isInFeed()))
+    .where(inArray(squadMembers.squadId, squadIds))
     .orderBy(squadMembers.squadId, ...NEWEST_FIRST);
   return new Map(rows.map((row) => [row.squadId, row]));
 }
