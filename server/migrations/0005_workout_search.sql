@@ -1,11 +1,13 @@
 -- The words of a workout's name and movements, plus one lexeme for each attribute that a search can require.
 -- With attributes as lexemes, one GIN index scan intersects the words and every filter.
+-- PL/pgSQL keeps the plans of the nested functions between rows, which an SQL function would not.
 CREATE FUNCTION build_workout_search_vector(
   name text, movements text[], scoring scoring, duration_s integer, is_benchmark boolean
 ) RETURNS tsvector
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN build_search_vector(name || ' ' || array_to_string(movements, ' ')) || array_to_tsvector(
-  ARRAY(SELECT '#movement:' || movement FROM unnest(movements) AS movement) || ARRAY[
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE SET search_path FROM CURRENT AS $$
+DECLARE
+  movement text;
+  attributes text[] := ARRAY[
     '#name:' || replace(normalize_search_text(name), ' ', ''),
     '#scoring:' || scoring::text,
     '#benchmark:' || is_benchmark::text,
@@ -16,8 +18,14 @@ RETURN build_search_vector(name || ' ' || array_to_string(movements, ' ')) || ar
       WHEN duration_s > 1200 THEN 'over-20'
       ELSE 'unknown'
     END
-  ]
-);--> statement-breakpoint
+  ];
+BEGIN
+  FOREACH movement IN ARRAY movements LOOP
+    attributes := attributes || ('#movement:' || movement);
+  END LOOP;
+  RETURN build_search_vector(name || ' ' || array_to_string(movements, ' ')) || array_to_tsvector(attributes);
+END
+$$;--> statement-breakpoint
 
 ALTER TABLE workouts ADD COLUMN search_vector tsvector NOT NULL GENERATED ALWAYS AS (
   build_workout_search_vector(name, movements, scoring, coalesce(duration_s, time_cap_s), is_benchmark)
@@ -26,7 +34,9 @@ ALTER TABLE workouts ADD COLUMN search_vector tsvector NOT NULL GENERATED ALWAYS
 -- Every search reads the whole pending list, so it is kept small.
 CREATE INDEX workouts_search_index ON workouts USING gin (search_vector)
 WITH (gin_pending_list_limit = 256) WHERE visibility = 'public';--> statement-breakpoint
-CREATE INDEX workouts_public_created_at_index ON workouts (created_at, id) WHERE visibility = 'public';--> statement-breakpoint
+
+-- Not partial: the planner would walk a partial index in place of the GIN index whenever it overestimates the matches.
+CREATE INDEX workouts_created_at_index ON workouts (created_at, id);--> statement-breakpoint
 
 -- The benchmarks, and the 3,000 public workouts that most users have logged.
 CREATE MATERIALIZED VIEW featured_workouts AS

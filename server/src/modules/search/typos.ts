@@ -7,23 +7,48 @@ const MAX_CORRECTION_COUNT = 3;
 /** A number has no typo to correct: 17.1 and 17.2 are different things. */
 const CORRECTABLE_WORD_PATTERN = /^\p{L}{3,40}$/u;
 
+/** Returns `word` with each pair of adjacent letters swapped. Levenshtein counts that one typo as two edits. */
+function getTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) => word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
 async function findSimilarWords(
   db: Queryable,
   wordTable: SQLWrapper,
   word: string,
-  minFrequencyRatio: number,
+  rowCountToExceed: number,
 ): Promise<string[]> {
   const maxEditDistance = word.length > 3 ? 2 : 1;
-  // Swapped letters leave a short word few common trigrams, so words with the same initial are candidates too.
+  const isTransposition = sql`word in ${getTranspositions(word)}`;
+  // One wrong letter leaves a short word few common trigrams, so words with the same initial are candidates too.
   const { rows } = await db.execute<{ word: string }>(sql`
     select word from ${wordTable}
-    where row_count > coalesce((select row_count from ${wordTable} where word = ${word}) * ${minFrequencyRatio}::float8, 0)
-      and (word % ${word} or word like left(${word}, 1) || '%')
-      and levenshtein_less_equal(left(word, 255), ${word}, ${maxEditDistance}) <= ${maxEditDistance}
-    order by similarity(word, ${word}) * ln(row_count + 1) desc, word
+    where row_count > ${rowCountToExceed}::float8 and (
+      ${isTransposition}
+      or (word like left(${word}, 1) || '%' or word % ${word})
+        and length(word) between 3 and ${word.length + maxEditDistance}
+        and levenshtein_less_equal(left(word, 255), ${word}, ${maxEditDistance}) <= ${maxEditDistance}
+    )
+    order by ${isTransposition} desc, similarity(word, ${word}) * ln(row_count + 1) desc, word
     limit ${MAX_CORRECTION_COUNT}
   `);
   return rows.map((row) => row.word);
+}
+
+async function getRowCounts(
+  db: Queryable,
+  wordTable: SQLWrapper,
+  words: string[],
+): Promise<Map<string, number>> {
+  const { rows } = await db.execute<{ word: string; rowCount: number }>(sql`
+    select word, sum(row_count)::integer as "rowCount" from ${wordTable}
+    where word = any(${sql.param(words)})
+    group by word
+  `);
+  return new Map(rows.map((row) => [row.word, row.rowCount]));
 }
 
 /**
@@ -37,9 +62,14 @@ export async function findCorrections(
   words: string[],
   minFrequencyRatio = Infinity,
 ): Promise<WordAlternatives> {
+  const correctableWords = words.filter((word) => CORRECTABLE_WORD_PATTERN.test(word));
+  const rowCounts = await getRowCounts(db, wordTable, correctableWords);
   const corrections: WordAlternatives = new Map();
-  for (const word of new Set(words.filter((candidate) => CORRECTABLE_WORD_PATTERN.test(candidate)))) {
-    const similarWords = await findSimilarWords(db, wordTable, word, minFrequencyRatio);
+  for (const word of new Set(correctableWords)) {
+    const rowCount = rowCounts.get(word);
+    const rowCountToExceed = rowCount === undefined ? 0 : rowCount * minFrequencyRatio;
+    const similarWords =
+      rowCountToExceed === Infinity ? [] : await findSimilarWords(db, wordTable, word, rowCountToExceed);
     if (similarWords.length > 0) {
       corrections.set(word, similarWords);
     }

@@ -12,10 +12,10 @@ export async function splitSearchWords(db: Queryable, text: string): Promise<str
 
 const INFLECTION_RULES: [pattern: RegExp, replacement: string][] = [
   [/([a-z][a-rt-z])s$/, "$1"],
-  [/([a-z](?:s|x|ch|sh|o))es$/, "$1"],
+  [/([a-z]{2}(?:s|x|ch|sh|o))es$/, "$1"],
   [/([a-z]{2})ies$/, "$1y"],
   [/([a-z][a-rt-z])$/, "$1s"],
-  [/([a-z](?:ss|x|ch|sh|o))$/, "$1es"],
+  [/([a-z]{2}(?:ss|x|ch|sh|o))$/, "$1es"],
   [/([a-z][^aeiou])y$/, "$1ies"],
 ];
 

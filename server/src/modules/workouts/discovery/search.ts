@@ -11,6 +11,7 @@ import { addCompletions, findWorkoutWordCorrections } from "./vocabulary.ts";
 
 /** Thousands of users name a workout "Row". More of them at the top would bury the benchmarks. */
 const MAX_COMMUNITY_EXACT_MATCH_COUNT = 10;
+const MAX_OLDER_MATCH_COUNT = 500;
 
 interface Search {
   userId: string;
@@ -22,28 +23,27 @@ interface Search {
 /** Yields the statements in rank order, so that a caller with enough matches never builds or runs the later ones. */
 async function* generateStatements(
   tx: Queryable,
-  { userId, words, filters, matchLimit }: Search,
-  alternatives: WordAlternatives,
+  { userId, words, filters }: Search,
+  corrections: WordAlternatives,
 ): AsyncGenerator<SQL> {
+  const text = words.join(" ");
   if (words.length > 0) {
     const exactName = [matchAttribute("name", words.join("")), ...filters];
-    yield sql`${selectRankedIds(userId, exactName, [])} limit ${matchLimit}`;
-    yield sql`${selectIndexedIds(exactName)} limit ${MAX_COMMUNITY_EXACT_MATCH_COUNT}`;
+    yield selectRankedIds(userId, exactName, { text, tsQueries: [] });
+    yield selectIndexedIds(exactName, MAX_COMMUNITY_EXACT_MATCH_COUNT);
   }
+  const alternatives = await addCompletions(tx, words, corrections);
   const prefixTerms = await buildWordTsQueries(tx, words, { isLastWordPrefix: true, alternatives });
-  yield sql`${selectRankedIds(userId, [...prefixTerms, ...filters], prefixTerms)} limit ${matchLimit}`;
-  yield sql`${selectNewestIds([...prefixTerms, ...filters])} limit ${matchLimit}`;
-  const completedTerms = await buildWordTsQueries(tx, words, {
-    isLastWordPrefix: false,
-    alternatives: await addCompletions(tx, words, alternatives),
-  });
-  yield sql`${selectIndexedIds([...completedTerms, ...filters])} limit ${matchLimit}`;
+  yield selectRankedIds(userId, [...prefixTerms, ...filters], { text, tsQueries: prefixTerms });
+  yield selectNewestIds([...prefixTerms, ...filters]);
+  const wholeWordTerms = await buildWordTsQueries(tx, words, { isLastWordPrefix: false, alternatives });
+  yield selectIndexedIds([...wholeWordTerms, ...filters], MAX_OLDER_MATCH_COUNT);
 }
 
-async function collectIds(tx: Queryable, search: Search, alternatives: WordAlternatives): Promise<string[]> {
+async function collectIds(tx: Queryable, search: Search, corrections: WordAlternatives): Promise<string[]> {
   const ids = new Set<string>();
-  for await (const statement of generateStatements(tx, search, alternatives)) {
-    const { rows } = await tx.execute<{ id: string }>(statement);
+  for await (const statement of generateStatements(tx, search, corrections)) {
+    const { rows } = await tx.execute<{ id: string }>(sql`${statement} limit ${search.matchLimit}`);
     rows.forEach((row) => ids.add(row.id));
     if (ids.size >= search.matchLimit) {
       break;
