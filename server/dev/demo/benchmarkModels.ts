@@ -7,7 +7,7 @@ const TAIL_POPULARITY = 0.02;
 /** Round estimates for recreational athletes. Fran is popular enough to be served from `score_distribution`. */
 const MODELS_BY_NAME: Record<string, ScoreModel> = {
   Fran: { medians: [360, 280], spread: 0.38, popularity: 0.85 },
-  Cindy: { medians: [15, 18], spread: 0.24, popularity: 0.5, repsPerRound: 30 },
+  Cindy: { medians: [15, 18], spread: 0.24, popularity: 0.5, repCount: 30 },
   Grace: { medians: [230, 190], spread: 0.38, popularity: 0.45 },
   Helen: { medians: [680, 590], spread: 0.19, popularity: 0.4 },
   Diane: { medians: [430, 390], spread: 0.38, popularity: 0.2 },
@@ -16,7 +16,7 @@ const MODELS_BY_NAME: Record<string, ScoreModel> = {
   Annie: { medians: [530, 500], spread: 0.24, popularity: 0.2 },
   Jackie: { medians: [610, 510], spread: 0.18, popularity: 0.15 },
   Angie: { medians: [1380, 1260], spread: 0.24, popularity: 0.1 },
-  Mary: { medians: [7, 8], spread: 0.32, popularity: 0.08, repsPerRound: 30 },
+  Mary: { medians: [7, 8], spread: 0.32, popularity: 0.08, repCount: 30 },
   Murph: { medians: [3150, 2900], spread: 0.17, popularity: 0.45 },
   DT: { medians: [600, 570], spread: 0.3, popularity: 0.15 },
   "Fight Gone Bad": { medians: [270, 310], spread: 0.2, popularity: 0.2 },

@@ -47,7 +47,7 @@ const NAME_PREFIXES =
     /\s+/,
   );
 
-interface Format extends Omit<ScoreModel, "popularity" | "repsPerRound"> {
+interface Format extends Omit<ScoreModel, "popularity" | "repCount"> {
   nameSuffix: string;
   heading: string;
   repMultiplier: number;
@@ -123,7 +123,7 @@ function generateWorkout(random: Random, name: string, format: Format, authorId:
     },
     medians: format.medians,
     spread: format.spread,
-    repsPerRound: stations.reduce((sum, station) => sum + station.repCount, 0),
+    repCount: format.repMultiplier * stations.reduce((sum, station) => sum + station.repCount, 0),
     // Log-normal: a few workouts have hundreds of athletes, and many have too few for a percentile.
     popularity: Math.min(0.2, 0.015 * Math.exp(1.1 * random.drawNormal())),
   };

@@ -3,6 +3,7 @@ import type { PgInsertValue, PgTable } from "drizzle-orm/pg-core";
 import type { Database, Queryable } from "../../src/db/connection.ts";
 import { getOnlyRow } from "../../src/db/rows.ts";
 import { users } from "../../src/db/schema/auth.ts";
+import { foodEntries } from "../../src/db/schema/foodEntries.ts";
 import { bodyMeasures } from "../../src/db/schema/measures.ts";
 import { type ProfileRow, profiles } from "../../src/db/schema/profiles.ts";
 import { results } from "../../src/db/schema/results.ts";
@@ -14,6 +15,7 @@ import { generateAthletes } from "./athletes.ts";
 import { modelBenchmarks } from "./benchmarkModels.ts";
 import { generateCommunityResults } from "./communityResults.ts";
 import { generateCommunityWorkouts } from "./communityWorkouts.ts";
+import { generateMeals } from "./meals.ts";
 import { generateMeasures } from "./measures.ts";
 import { createRandom } from "./random.ts";
 import { insertSquads } from "./squads.ts";
@@ -75,6 +77,7 @@ async function insertDemoRows(tx: Queryable): Promise<void> {
   await insertRows(tx, results, demoResults);
   await insertSquads(tx, createRandom(5), { demoUserId: demoProfile.id, demoResults, athletes, models });
   await insertRows(tx, bodyMeasures, generateMeasures(createRandom(6), demoProfile.id));
+  await insertRows(tx, foodEntries, await generateMeals(tx, createRandom(7), demoProfile.id));
 }
 
 /** Loads the demo community once. A run that was interrupted is completed by the next. */

@@ -7,8 +7,8 @@ import { createDemoId, getDateDaysAgo } from "./random.ts";
 
 export const KG_PER_POUND = 0.45359237;
 
-/** The work in a whole workout, for the reps that a capped athlete completes. */
-const CAPPED_WORKOUT_REP_COUNT = 150;
+const DEFAULT_ROUND_REP_COUNT = 20;
+const DEFAULT_TOTAL_REP_COUNT = 150;
 
 export type NewResult = typeof results.$inferInsert;
 
@@ -19,7 +19,8 @@ export interface ScoreModel {
   spread: number;
   /** The share of all athletes who have logged the workout. */
   popularity: number;
-  repsPerRound?: number;
+  /** The reps in one round, or in the whole of a workout with a time cap. */
+  repCount?: number;
 }
 
 export interface ModelledWorkout extends ScoreModel {
@@ -43,7 +44,12 @@ export function needsScaling(athlete: Athlete, workout: WorkoutRow): boolean {
 
 /** Returns the athlete's score on a day when they are `form` standard deviations above their ability. */
 export function modelScore(athlete: Athlete, model: ModelledWorkout, form: number): ResultChanges {
-  const { workout, medians, spread, repsPerRound = 20 } = model;
+  const {
+    workout,
+    medians,
+    spread,
+    repCount = workout.timeCapS === null ? DEFAULT_ROUND_REP_COUNT : DEFAULT_TOTAL_REP_COUNT,
+  } = model;
   const median = medians[athlete.sex === "female" ? 0 : 1];
   // The limit keeps the best generated scores within human reach.
   const performance = 3.5 * Math.tanh((1.1 * getAbility(athlete, workout) + form) / 3.5);
@@ -52,11 +58,11 @@ export function modelScore(athlete: Athlete, model: ModelledWorkout, form: numbe
     case "time": {
       const timeS = Math.round(median * Math.exp(-spread * performance));
       return workout.timeCapS !== null && timeS > workout.timeCapS
-        ? { isCapped: true, reps: Math.floor((CAPPED_WORKOUT_REP_COUNT * workout.timeCapS) / timeS) }
+        ? { isCapped: true, reps: Math.floor((repCount * workout.timeCapS) / timeS) }
         : { timeS };
     }
     case "rounds_reps":
-      return { rounds: Math.floor(amount), reps: Math.floor((amount % 1) * repsPerRound) };
+      return { rounds: Math.floor(amount), reps: Math.floor((amount % 1) * repCount) };
     case "reps":
       return { reps: Math.round(amount) };
     case "load":

@@ -16,14 +16,14 @@ export const DEMO_ABILITIES: Abilities = {
   conditioning: 0.45,
 };
 
-/** Results that the first screens show, with fixed scores. Every `daysAgo` here and below is a training day. */
+/** Results that the first screens show, with fixed scores. Each `daysAgo` here and in `RETESTS` is a training day. */
 const FIXED_RESULTS: [name: string, daysAgo: number, fields: ResultChanges][] = [
   ["Fran", 0, { timeS: 292, notes: "Unbroken thrusters" }],
   ["Fran", 91, { timeS: 328, notes: "Pull-ups in threes on the last round" }],
   ["Fran", 175, { timeS: 371 }],
   ["Fran", 259, { timeS: 389, notes: "First time Rx" }],
   ["Fran", 357, { timeS: 412, rx: false, notes: "Banded pull-ups" }],
-  ["Tuesday chipper", 5, { isCapped: true, reps: 118, notes: "Went out too fast" }],
+  ["Tuesday chipper", 5, { isCapped: true, reps: 104, notes: "Went out too fast" }],
 ];
 
 /** Each benchmark is retested at an interval, which is a multiple of seven days. */
