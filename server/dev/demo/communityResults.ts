@@ -1,3 +1,5 @@
+import { sql } from "drizzle-orm";
+import type { Queryable } from "../../src/db/connection.ts";
 import type { Athlete } from "./athletes.ts";
 import type { Random } from "./random.ts";
 import { buildResult, type ModelledWorkout, modelScore, needsScaling, type NewResult } from "./scoreModel.ts";
@@ -22,14 +24,26 @@ function generateAttempts(random: Random, athlete: Athlete, model: ModelledWorko
   );
 }
 
-export function generateCommunityResults(
+/** Sends the rows as one JSON parameter, because the query builder takes several seconds for so many. */
+export async function insertCommunityResults(
+  tx: Queryable,
   random: Random,
   athletes: Athlete[],
   models: ModelledWorkout[],
-): NewResult[] {
-  return athletes.flatMap((athlete) =>
+): Promise<void> {
+  const rows = athletes.flatMap((athlete) =>
     models
       .filter((model) => random.drawBoolean(model.popularity))
       .flatMap((model) => generateAttempts(random, athlete, model)),
   );
+  await tx.execute(sql`
+    insert into results (
+      id, user_id, workout_id, performed_on, time_s, rounds, reps,
+      load_kg, passed, is_capped, rx, score_norm, is_ranked
+    )
+    select * from json_to_recordset(${JSON.stringify(rows)}) as generated (
+      id uuid, "userId" uuid, "workoutId" uuid, "performedOn" date, "timeS" integer, rounds integer, reps integer,
+      "loadKg" numeric, passed boolean, "isCapped" boolean, rx boolean, "scoreNorm" numeric, "isRanked" boolean
+    )
+  `);
 }

@@ -13,7 +13,7 @@ import { rebuildRankings } from "../../src/modules/results/rankings.ts";
 import { devConfig } from "../config.ts";
 import { generateAthletes } from "./athletes.ts";
 import { modelBenchmarks } from "./benchmarkModels.ts";
-import { generateCommunityResults } from "./communityResults.ts";
+import { insertCommunityResults } from "./communityResults.ts";
 import { generateCommunityWorkouts } from "./communityWorkouts.ts";
 import { generateMeals } from "./meals.ts";
 import { generateMeasures } from "./measures.ts";
@@ -68,7 +68,7 @@ async function insertDemoRows(tx: Queryable): Promise<void> {
     workouts,
     communityModels.map((model) => model.workout),
   );
-  await insertRows(tx, results, generateCommunityResults(createRandom(3), athletes, models));
+  await insertCommunityResults(tx, createRandom(3), athletes, models);
   const demoResults = generateTrainingYear(
     createRandom(4),
     { ...demoProfile, abilities: DEMO_ABILITIES },
