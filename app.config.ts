@@ -1,0 +1,69 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+
+const IDENTIFIER = "app.repmark";
+const LIGHT_BACKGROUND = "#F5F3EE";
+const DARK_BACKGROUND = "#131211";
+
+const isDevelopment = process.env.APP_ENV === "development";
+
+function readSetting(name: string): string {
+  const value = process.env[name] ?? "";
+  if (value === "" && !isDevelopment) {
+    throw new Error(`${name} is not set. Set it for a release build, or set APP_ENV=development.`);
+  }
+  return value;
+}
+
+function readUrlSetting(name: string): string {
+  const url = readSetting(name);
+  if (!url.startsWith("https://") && !isDevelopment) {
+    throw new Error(`${name} must start with https:// in a release build, but is "${url}".`);
+  }
+  return url;
+}
+
+const config: ExpoConfig = {
+  name: "Repmark",
+  slug: "repmark",
+  version,
+  scheme: IDENTIFIER,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: IDENTIFIER, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark-light.png",
+      monochromeImage: "./assets/mark-light.png",
+      backgroundColor: LIGHT_BACKGROUND,
+    },
+  },
+  plugins: [
+    "expo-router",
+    "expo-localization",
+    "expo-web-browser",
+    "@react-native-community/datetimepicker",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/mark-light.png",
+        imageWidth: 240,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: "./assets/mark-dark.png", backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true },
+  extra: {
+    apiUrl: readUrlSetting("API_URL"),
+    oidcIssuer: readUrlSetting("OIDC_ISSUER"),
+    oidcClientId: readSetting("OIDC_CLIENT_ID"),
+    sentryDsn: process.env.SENTRY_DSN,
+  },
+};
+
+export default config;
