@@ -1,0 +1,4 @@
+/** Unwraps the body of a generated client call. */
+export async function readBody<Body>(request: Promise<{ data: Body }>): Promise<Body> {
+  return (await request).data;
+}

@@ -1,0 +1,21 @@
+import * as SecureStore from "expo-secure-store";
+import { appConfig } from "@/services/appConfig";
+import { runAuthorizationCodeFlow } from "../authorizationCode";
+import type { DeviceServices } from "../DeviceServices";
+import { PhoneDatePicker } from "./PhoneDatePicker";
+import { showConfirmationAlert } from "./showConfirmationAlert";
+
+export const phoneDeviceServices: DeviceServices = {
+  secureStorage: {
+    getItem: SecureStore.getItemAsync,
+    // A token refresh can finish after the phone was locked, and its tokens must still be stored.
+    setItem: (key, value) =>
+      SecureStore.setItemAsync(key, value, {
+        keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      }),
+    removeItem: SecureStore.deleteItemAsync,
+  },
+  requestAuthorizationCode: () => runAuthorizationCodeFlow(appConfig.oidcIssuer, appConfig.oidcClientId),
+  requestConfirmation: showConfirmationAlert,
+  DatePicker: PhoneDatePicker,
+};

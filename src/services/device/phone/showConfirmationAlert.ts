@@ -1,0 +1,22 @@
+import { t } from "i18next";
+import { Alert } from "react-native";
+import type { Confirmation } from "../DeviceServices";
+
+export function showConfirmationAlert(confirmation: Confirmation): Promise<boolean> {
+  const { title, message, confirmLabel, cancelLabel = t("common.cancel"), isDestructive } = confirmation;
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
+        {
+          text: confirmLabel,
+          style: isDestructive ? "destructive" : "default",
+          onPress: () => resolve(true),
+        },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}

@@ -1,0 +1,21 @@
+/** A unit that the user reads and types. The server stores kilograms and centimetres. */
+export interface Unit {
+  symbol: string;
+  /** How many stored units one of this unit is. */
+  storedValue: number;
+}
+
+type UnitSystem = "metric" | "imperial";
+
+export const MASS_UNITS: Record<UnitSystem, Unit> = {
+  metric: { symbol: "kg", storedValue: 1 },
+  imperial: { symbol: "lb", storedValue: 0.45359237 },
+};
+
+export function convertToStored(value: number, unit: Unit): number {
+  return Math.round(value * unit.storedValue * 10_000) / 10_000;
+}
+
+export function convertFromStored(value: number, unit: Unit): number {
+  return value / unit.storedValue;
+}
