@@ -1,0 +1,20 @@
+import type { Result, Workout } from "@/services/api/generated";
+import type { Resource } from "../resource";
+import { type ResultFilter, resultResource } from "./resultResource";
+import { type WorkoutFilter, workoutResource } from "./workoutResource";
+
+interface ResourceTypes {
+  result: { row: Result; filter: ResultFilter };
+  workout: { row: Workout; filter: WorkoutFilter };
+}
+
+export type ResourceName = keyof ResourceTypes;
+export type RowOf<Name extends ResourceName> = ResourceTypes[Name]["row"];
+export type FilterOf<Name extends ResourceName> = ResourceTypes[Name]["filter"];
+
+export const resources: { [Name in ResourceName]: Resource<RowOf<Name>, FilterOf<Name>> } = {
+  result: resultResource,
+  workout: workoutResource,
+};
+
+export const resourceNames = Object.keys(resources) as ResourceName[];
