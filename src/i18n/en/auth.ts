@@ -1,0 +1,17 @@
+export const auth = {
+  appName: "REPMARK",
+  tagline: "Log the workout. Fuel the next one.\nSee where you stand.",
+  highlights: {
+    log: "Every score and record, even offline",
+    nutrition: "Macros by search or scan",
+    leaderboards: "World and squad leaderboards",
+  },
+  signIn: "Sign in",
+  onboarding: {
+    title: "Welcome to Repmark",
+    subtitle: "A few details, and you're ready to log",
+    submit: "Start training",
+    targets: "Daily targets",
+    optional: "Optional",
+  },
+};

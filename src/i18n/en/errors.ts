@@ -1,0 +1,32 @@
+const UNEXPECTED = "Something went wrong. Please try again.";
+
+export const errors = {
+  crashMessage: "Everything you logged is safe on this phone.",
+  crashTitle: "Something went wrong",
+  loadFailedTitle: "Couldn't load this",
+  offline: "You're offline. Check your connection and try again.",
+  offlineMessage: "Repmark can't reach its server right now. Check your connection and try again.",
+  offlineTitle: "You're offline",
+  unexpected: UNEXPECTED,
+  codes: {
+    account_deleted: "This account was deleted.",
+    body_too_large: "That's too much text to save.",
+    id_conflict: UNEXPECTED,
+    internal_error: "Our server had a problem with this.",
+    invalid_token: "You were signed out. Sign in again to continue.",
+    malformed_request: UNEXPECTED,
+    not_author: "Only the athlete who created this can change it.",
+    not_found: "This was deleted, or is no longer shared with you.",
+    not_owner: "Only the squad's owner can do that.",
+    owner_cannot_leave: "Make another member the owner first, or delete the squad.",
+    profile_required: "Finish setting up your profile first.",
+    rate_limited: "Too many tries. Wait a minute and try again.",
+    scoring_locked: "The scoring can't change once a workout has a result.",
+    sign_in_failed: "Sign-in didn't work. Check your connection and try again.",
+    squad_full: "Squad is full",
+    too_many_squads: "You're in too many squads. Leave one first.",
+    unavailable: "Our server is unavailable. Try again in a moment.",
+    validation_failed: "One of the values isn't allowed.",
+    workout_in_use: "Other athletes have logged this workout, so it can only be renamed.",
+  },
+};

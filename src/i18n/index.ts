@@ -1,0 +1,45 @@
+import { use as registerPlugin } from "i18next";
+import { initReactI18next } from "react-i18next";
+import { auth } from "./en/auth";
+import { common, validation } from "./en/common";
+import { errors } from "./en/errors";
+import { leaderboard } from "./en/leaderboard";
+import { log } from "./en/log";
+import { nutrition } from "./en/nutrition";
+import { profile } from "./en/profile";
+import { results } from "./en/results";
+import { settings } from "./en/settings";
+import { squads } from "./en/squads";
+import { sync } from "./en/sync";
+import { training } from "./en/training";
+import { workouts } from "./en/workouts";
+
+const translation = {
+  auth,
+  common,
+  errors,
+  leaderboard,
+  log,
+  nutrition,
+  profile,
+  results,
+  settings,
+  squads,
+  sync,
+  training,
+  validation,
+  workouts,
+};
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+void registerPlugin(initReactI18next).init({
+  lng: "en",
+  resources: { en: { translation } },
+  // React renders text as text. Skipping variables keeps a name such as "{{count}}" literal.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { getErrorText } from "../errorText";
+import { spacing } from "../theme/tokens";
+import { Banner } from "./Banner";
+import { ErrorState } from "./ErrorState";
+import { RowsSkeleton } from "./Skeleton";
+
+/** The part of a react-query result, plain or infinite, that decides a list's state. */
+export interface ListQuery {
+  data: unknown;
+  error: unknown;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
+}
+
+/** What follows the rows of a list, or replaces them when there are none. */
+export function ListStatus({
+  query,
+  isEmpty,
+  emptyState,
+}: {
+  query: ListQuery;
+  isEmpty: boolean;
+  emptyState: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isMissingData = query.data === undefined;
+  if (isEmpty && isMissingData && query.error) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  if (isEmpty) {
+    return isMissingData && query.isFetching ? <RowsSkeleton /> : emptyState;
+  }
+  if (query.isFetchingNextPage) {
+    return <RowsSkeleton rowCount={1} />;
+  }
+  if (query.isFetchNextPageError || (isMissingData && query.error)) {
+    const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
+    return (
+      <View style={{ marginTop: spacing.md }}>
+        <Banner
+          color="onSurfaceVariant"
+          message={getErrorText(query.error)}
+          action={{ label: t("common.retry"), onPress: () => void retry?.() }}
+        />
+      </View>
+    );
+  }
+  return null;
+}
