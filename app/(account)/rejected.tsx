@@ -1,0 +1,1 @@
+export { RejectedItemsScreen as default } from "@/features/sync/screens/RejectedItemsScreen";

@@ -1,0 +1,1 @@
+export { WorkoutPickerScreen as default } from "@/features/workouts/screens/WorkoutPickerScreen";

@@ -1,0 +1,1 @@
+export { RedirectBack as default } from "@/shell/RedirectBack";
