@@ -1,0 +1,11 @@
+import type { Handlers } from "../handler";
+
+export const fitnessHandlers: Handlers = {
+  getFitness: () => ({
+    fitnessLevel: null,
+    missingDomainCount: 3,
+    domains: [],
+    strengths: [],
+    weaknesses: [],
+  }),
+};

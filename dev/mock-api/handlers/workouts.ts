@@ -1,0 +1,44 @@
+import type { Workout } from "@/services/api/generated";
+import { buildResult, buildWorkout } from "../fixtures/workouts";
+import type { Handlers } from "../handler";
+import type { MockStore } from "../store";
+
+function getWorkout(store: MockStore, id: string): Workout {
+  return store.benchmarks.find((benchmark) => benchmark.id === id) ?? store.workouts.get(id);
+}
+
+export const workoutHandlers: Handlers = {
+  listMovements: ({ store }) => ({ items: store.movements }),
+  listBenchmarks: ({ store }) => ({ items: store.benchmarks }),
+  searchWorkouts: ({ store, userId, query: { q = "" } }) => ({
+    items: [...store.benchmarks, ...store.workouts.list(userId)].filter(({ name }) =>
+      name.toLowerCase().includes(q.toLowerCase()),
+    ),
+    nextPage: null,
+  }),
+  listOwnWorkouts: ({ store, userId }) => ({ items: store.workouts.list(userId), nextCursor: null }),
+  getWorkout: ({ store, path }) => getWorkout(store, path.id),
+  createWorkout: ({ store, userId, body }) =>
+    store.workouts.create(userId, buildWorkout({ ...body, authorId: userId })),
+  updateWorkout: ({ store, path, body }) => store.workouts.update(path.id, body),
+  deleteWorkout({ store, userId, path }) {
+    store.workouts.delete(path.id);
+    for (const result of store.results.list(userId).filter(({ workoutId }) => workoutId === path.id)) {
+      store.results.delete(result.id);
+    }
+  },
+
+  listResults: ({ store, userId }) => ({ items: store.results.list(userId), nextCursor: null }),
+  listWorkoutResults: ({ store, userId, path }) => ({
+    items: store.results.list(userId).filter(({ workoutId }) => workoutId === path.id),
+    nextCursor: null,
+  }),
+  createResult: ({ store, userId, body }) =>
+    store.results.create(
+      userId,
+      buildResult(getWorkout(store, body.workoutId), { ...body, ...store.derivedResultFields }),
+    ),
+  updateResult: ({ store, path, body }) =>
+    store.results.update(path.id, { ...body, ...store.derivedResultFields }),
+  deleteResult: ({ store, path }) => store.results.delete(path.id),
+};

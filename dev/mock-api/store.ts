@@ -1,0 +1,16 @@
+import type { Movement, Profile, Result, Workout } from "@/services/api/generated";
+import { Collection } from "./collection";
+import { SAMPLE_BENCHMARKS, SAMPLE_MOVEMENTS } from "./fixtures/workouts";
+
+/** All that the mock API holds. What the real server derives is a fixture here, which a test can replace. */
+export class MockStore {
+  readonly profiles = new Map<string, Profile>();
+  readonly results = new Collection<Result>();
+  readonly workouts = new Collection<Workout>();
+  /** Access tokens that were issued before the last change of this number answer 401. */
+  tokenGeneration = 0;
+  benchmarks: Workout[] = SAMPLE_BENCHMARKS;
+  movements: Movement[] = SAMPLE_MOVEMENTS;
+  /** Laid over each result that is created or updated. */
+  derivedResultFields: Partial<Result> = {};
+}

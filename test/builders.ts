@@ -1,0 +1,2 @@
+export * from "../dev/mock-api/fixtures/profiles";
+export * from "../dev/mock-api/fixtures/workouts";
