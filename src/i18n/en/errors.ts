@@ -11,6 +11,7 @@ export const errors = {
   codes: {
     account_deleted: "This account was deleted.",
     body_too_large: "That's too much text to save.",
+    duplicate_barcode: "This product is already in the library.",
     id_conflict: UNEXPECTED,
     internal_error: "Our server had a problem with this.",
     invalid_token: "You were signed out. Sign in again to continue.",
