@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { getLatestCurrentDate } from "../src/http/fields.ts";
 import type { MeasureInput } from "../src/modules/measures/schemas.ts";
 import type { ProfileInput } from "../src/modules/profiles/schemas.ts";
 import type { ResultInput } from "../src/modules/results/schemas.ts";
@@ -31,7 +32,7 @@ export function buildSquadInput(overrides: Partial<SquadInput> = {}) {
   return { id: randomUUID(), name: "6 AM crew", ...overrides };
 }
 
-/** Returns the UTC date of `dayCount` days ago. */
+/** Counts back from the server's current date, which is that of UTC+14. */
 export function getDateDaysAgo(dayCount: number) {
-  return new Date(Date.now() - dayCount * 86_400_000).toISOString().slice(0, 10);
+  return new Date(Date.parse(getLatestCurrentDate()) - dayCount * 86_400_000).toISOString().slice(0, 10);
 }

@@ -3,16 +3,11 @@ import type { Database } from "../../src/db/connection.ts";
 import { users } from "../../src/db/schema/auth.ts";
 import { profiles } from "../../src/db/schema/profiles.ts";
 import { results } from "../../src/db/schema/results.ts";
-import { getLatestCurrentDate } from "../../src/http/fields.ts";
 import type { ProfileInput } from "../../src/modules/profiles/schemas.ts";
 import { updateRankings } from "../../src/modules/results/rankings.ts";
 import type { ResultChanges } from "../../src/modules/results/schemas.ts";
 import { computeScore } from "../../src/modules/results/score.ts";
 import type { TestUser } from "../testServer.ts";
-
-export function getDateDaysAgo(dayCount: number) {
-  return new Date(Date.parse(getLatestCurrentDate()) - dayCount * 86_400_000).toISOString().slice(0, 10);
-}
 
 /** Scores of 1, 2, ... `count` reps. */
 export function buildRepScores(count: number) {

@@ -8,10 +8,9 @@ import { getCurrentYear } from "../../src/modules/profiles/schemas.ts";
 import { rebuildRankings } from "../../src/modules/results/rankings.ts";
 import { computeScore } from "../../src/modules/results/score.ts";
 import type { WorkoutInput } from "../../src/modules/workouts/schemas.ts";
-import { buildProfileInput } from "../builders.ts";
+import { buildProfileInput, getDateDaysAgo } from "../builders.ts";
 import { createResult, createWorkout } from "../requests.ts";
 import type { TestServer, TestUser } from "../testServer.ts";
-import { getDateDaysAgo } from "./community.ts";
 import { MIN_RANKED_TIME_S, type ModelResult, type ModelScore, type ModelUser } from "./model.ts";
 
 /** More than a page on most leaderboards, and about 20 for the smaller sex. */

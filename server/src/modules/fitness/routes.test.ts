@@ -1,8 +1,8 @@
 import { inArray } from "drizzle-orm";
 import { afterEach, describe, expect, test, vi } from "vitest";
+import { getDateDaysAgo } from "../../../test/builders.ts";
 import {
   buildRepScores,
-  getDateDaysAgo,
   getJson,
   getStoredLevel,
   insertOtherUsers,

@@ -108,7 +108,7 @@ describe("squadRank", () => {
     const thirdUser = await server.createUser();
     await thirdUser.api.post("/squads/join").send({ inviteCode: squad.inviteCode }).expect(200);
     await createResult(await server.createUser(), workoutId, { timeS: 100 });
-    await createResult(owner, workoutId, { timeS: 190, rx: false });
+    await createResult(owner, workoutId, { timeS: 190, rx: false, performedOn: getDateDaysAgo(0) });
     await createResult(member, workoutId, { timeS: 272, performedOn: getDateDaysAgo(1) });
     await createResult(thirdUser, workoutId, { timeS: 272, performedOn: getDateDaysAgo(2) });
 

@@ -5,6 +5,7 @@ import { bestResults } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
 import { squadMembers } from "../../db/schema/squads.ts";
 import { workouts } from "../../db/schema/workouts.ts";
+import { getLatestCurrentDate } from "../../http/fields.ts";
 import { createPage, datedSortKeySchema, decodeCursor, type Page } from "../../http/pagination.ts";
 import { LEADERBOARD_ORDER } from "../leaderboards/queries.ts";
 import type { SquadActivity, SquadFeedItem } from "./schemas.ts";
@@ -39,7 +40,7 @@ const activityColumns = {
 
 function isInFeed(): SQL | undefined {
   return and(
-    gte(results.performedOn, sql`(now() at time zone 'UTC')::date - ${FEED_DAY_COUNT}::integer`),
+    gte(results.performedOn, sql`${getLatestCurrentDate()}::date - ${FEED_DAY_COUNT}::integer`),
     eq(workouts.visibility, "public"),
   );
 }
