@@ -1,9 +1,13 @@
-import { randomUUID } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import type { FoodEntryInput } from "../src/modules/food-entries/schemas.ts";
 import type { Food, FoodInput } from "../src/modules/foods/schemas.ts";
 import type { TestUser } from "./testServer.ts";
 
 export const EATEN_ON = "2025-03-10";
+
+export function generateBarcode() {
+  return String(randomInt(2e12, 3e12));
+}
 
 export function buildFoodInput(overrides: Partial<FoodInput> = {}) {
   const values = { basis: "100g", kcal: 389, proteinG: 16.9, carbsG: 66.3, fatG: 6.9 };
@@ -32,4 +36,9 @@ export async function listFoodEntries(user: TestUser) {
 export async function searchFoods(user: TestUser, q: string, source?: string): Promise<Food[]> {
   const response = await user.api.get("/foods").query({ q, source }).expect(200);
   return response.body.items;
+}
+
+export async function findProduct(user: TestUser, barcode: string): Promise<Food> {
+  const response = await user.api.get(`/foods/barcode/${barcode}`).expect(200);
+  return response.body;
 }

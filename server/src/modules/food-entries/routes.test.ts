@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import {
   buildFoodEntryInput,
@@ -9,6 +10,7 @@ import {
 } from "../../../test/foodRequests.ts";
 import { createResult, createWorkout } from "../../../test/requests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
+import { foodEntries } from "../../db/schema/foodEntries.ts";
 
 const server = await startTestServer();
 const user = await server.createUser();
@@ -182,9 +184,11 @@ describe("listing", () => {
 
   test("continues after a full page without gaps or repeats", async () => {
     const newUser = await server.createUser();
-    for (let entryIndex = 0; entryIndex < 301; entryIndex++) {
-      await createFoodEntry(newUser, oatsPortion);
-    }
+    const entry = await createFoodEntry(newUser, oatsPortion);
+    const copy = { ...entry, userId: newUser.userId, createdAt: new Date(entry.createdAt) };
+    await server.db
+      .insert(foodEntries)
+      .values(Array.from({ length: 300 }, () => ({ ...copy, id: randomUUID() })));
     const range = { from: EATEN_ON, to: EATEN_ON };
 
     const { body: firstPage } = await newUser.api.get("/food-entries").query(range);

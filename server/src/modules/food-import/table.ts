@@ -16,6 +16,7 @@ const DEFAULT_PARSER_OPTIONS: Options = {
   relax_column_count: true,
   relax_quotes: true,
   skip_empty_lines: true,
+  skip_records_with_empty_values: true,
 };
 
 export interface TableLayout<Column extends string> {
@@ -66,16 +67,18 @@ async function* readRecords(
 function findColumnIndexes<Column extends string>(
   filePath: string,
   firstRecord: string[],
-  { requiredColumns, optionalColumns = [], columnNames }: TableLayout<Column>,
+  { requiredColumns, optionalColumns = [], columnNames, parserOptions }: TableLayout<Column>,
 ): [Column, number][] {
   const header = firstRecord.map((cell, index) =>
     columnNames ? columnNames[index] : cell.trim().toLowerCase(),
   );
   const missingColumns = requiredColumns.filter((column) => !header.includes(column));
   if (missingColumns.length > 0) {
+    const delimiter = JSON.stringify(parserOptions?.delimiter ?? ",");
+    const firstCell = JSON.stringify(firstRecord[0]?.slice(0, 40));
     throw new Error(
-      `${filePath} has no column ${missingColumns.join(", ")}. Check the format and the delimiter. ` +
-        `Its first row has ${header.length} column(s) and starts with ${JSON.stringify(firstRecord[0]?.slice(0, 60) ?? "")}.`,
+      `${filePath} has no column ${missingColumns.join(", ")}. Expected a text file with the delimiter ${delimiter}, ` +
+        `but its first row has ${header.length} cell(s) and starts with ${firstCell}.`,
     );
   }
   return [...requiredColumns, ...optionalColumns].map((column) => [column, header.indexOf(column)]);

@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from "entities";
 
-const ACRONYMS = new Set(["ARA", "BBQ", "BLT", "DHA", "II", "KFC", "M&M", "USA", "USDA", "V8", "XL"]);
+const ACRONYMS = new Set(["ARA", "BBQ", "BLT", "DHA", "II", "KFC", "M&M", "US", "USA", "USDA", "V8", "XL"]);
 const MINOR_WORDS = new Set(["AND", "FL", "FOR", "IN", "OF", "OR", "OZ", "THE", "WITH"]);
 
 /** Decodes HTML entities, and reduces control characters and runs of white space to one space. */
@@ -52,5 +52,5 @@ export function parseNumber(cell: string | null | undefined): number | undefined
   if (!cell) {
     return undefined;
   }
-  return /^-?(\d+\.?\d*|\.\d+)(e-?\d+)?$/i.test(cell) ? Number(cell) : Number.NaN;
+  return /^-?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(cell) ? Number(cell) : Number.NaN;
 }

@@ -1,7 +1,12 @@
-import { randomInt } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
-import { buildFoodInput, createFood, createFoodEntry, searchFoods } from "../../../test/foodRequests.ts";
+import {
+  buildFoodInput,
+  createFood,
+  createFoodEntry,
+  generateBarcode,
+  searchFoods,
+} from "../../../test/foodRequests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
 import { users } from "../../db/schema/auth.ts";
 import { foodEntries } from "../../db/schema/foodEntries.ts";
@@ -11,10 +16,6 @@ const server = await startTestServer();
 const user = await server.createUser();
 const otherUser = await server.createUser();
 const FIFTY_GRAMS = { quantity: 50, unit: "g" } as const;
-
-function generateBarcode() {
-  return String(randomInt(2e12, 3e12));
-}
 
 describe("barcodes", () => {
   test("answers 404 for an unknown code, even with a wrong check digit", async () => {

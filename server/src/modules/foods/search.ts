@@ -9,9 +9,6 @@ import { listFoodsByIds } from "./queries.ts";
 import { rankCandidates } from "./ranking.ts";
 import type { Food, FoodSource } from "./schemas.ts";
 
-/** So few matches may all be misspelled product names, so corrected matches follow them. */
-const MAX_MATCH_COUNT_TO_CORRECT = 2;
-
 /** Product names hold typos too, so a listed word is corrected to one that is this much more frequent. */
 const LISTED_WORD_FREQUENCY_RATIO = 10;
 
@@ -34,10 +31,10 @@ export async function searchFoods(
   }
 
   let foodIds = await findRankedIds();
-  if (foodIds.length <= MAX_MATCH_COUNT_TO_CORRECT) {
+  if (foodIds.length === 0) {
     const corrections = await findCorrections(db, foodWords, words, LISTED_WORD_FREQUENCY_RATIO);
     if (corrections.size > 0) {
-      foodIds = [...new Set([...foodIds, ...(await findRankedIds(corrections))])];
+      foodIds = await findRankedIds(corrections);
     }
   }
   const { items: pageIds, nextPage } = createSearchPage(foodIds, page);

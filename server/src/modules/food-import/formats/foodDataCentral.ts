@@ -25,14 +25,20 @@ const BASES_BY_SERVING_UNIT: Partial<Record<string, FoodRecord["basis"]>> = {
 /** Equal to that of an SR food which the surveys use. */
 const GENERIC_FOOD_PROMINENCE = 3;
 
-/** Labels use the trade codes ONZ and OZA for ounces. Text without an amount is no label. */
+/** Labels use the trade codes ONZ and OZA for ounces, and often repeat the size. Text without an amount is no label. */
 function formatHouseholdServing(text: string): string {
-  return /^[\d.]/.test(text)
-    ? text
-        .toLowerCase()
-        .replace(/\bonz\b/, "oz")
-        .replace(/\boza\b/, "fl oz")
-    : "";
+  const label = text
+    .toLowerCase()
+    .replace(/\bonz\b/, "oz")
+    .replace(/\boza\b/, "fl oz")
+    .replace(/ ?\([\d.]+ ?(g|ml)\)$/, "");
+  return /^[\d.]/.test(label) ? label : "";
+}
+
+/** Many descriptions end with a flavour that they already contain: "SHARP CHEDDAR CHEESE, SHARP CHEDDAR". */
+function removeRepeatedEnding(description: string): string {
+  const [, start = "", ending = ""] = /^(.+), (.+)$/s.exec(description) ?? [];
+  return start !== "" && ` ${start} `.includes(` ${ending} `) ? start : description;
 }
 
 function describeProduct(food: FdcFood, product: FdcProduct): FoodDescription {
@@ -41,7 +47,7 @@ function describeProduct(food: FdcFood, product: FdcProduct): FoodDescription {
   return {
     identifier: { barcode: product.gtin_upc },
     source: "grocery",
-    name: food.description,
+    name: removeRepeatedEnding(food.description),
     brand: product.brand_name || cleanCompanyName(product.brand_owner),
     basis: basis ?? "100g",
     servings: basis ? [{ label, size: parseNumber(product.serving_size) }] : [],

@@ -100,7 +100,7 @@ export async function* readJoinedFoods(directory: string, context: ImportContext
       ) as portion
       group by fdc_id
     ) as portions using (fdc_id)
-    order by publication_date desc, length(fdc_id) desc, fdc_id desc
+    order by nullif(publication_date, '')::date desc nulls last, length(fdc_id) desc, fdc_id desc
   `;
   let rowCount = 0;
   for await (const food of streamQuery<FdcFood>(context.db, query)) {

@@ -13,6 +13,7 @@ const PHRASE_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/, \d+ grams protein per 8 (ounce|oz)/, ""],
   [/^Beef, ((?:[^,]+, )?)([^,]+),? steak,/, "Beef $2 steak, $1"],
   [/^Cereals, oats, (regular and quick( and instant)?|(instant))/, "Oatmeal, $3"],
+  [/^Pork, cured, (bacon|ham)\b/, "$1"],
   [/separable lean/, "lean"],
   [/trimmed to ([\d/]+) ?" ?fat/, '$1" trim'],
   [/boiled, drained/, "boiled"],
@@ -25,7 +26,7 @@ const PHRASE_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
 
 /** First segments that only name a section of the catalogue: "Nuts, almonds". */
 const CATEGORY_PATTERN =
-  /^(Alcoholic beverages?|Beverages?|Candies|Carbonated beverages?|Cereals?|Crustaceans|Fast foods?|Fish|Frozen novelties|Game meat|Leavening agents|Melons|Mollusks|Nuts|Sandwiches and burgers|Seeds|Snacks|Spices|Tomato products)$/i;
+  /^(Alcoholic beverages?|Beverages?|Candies|Carbonated beverages?|Cereals?|Crustaceans|Fast foods?|Fish|Frozen novelties|Game meat|Leavening agents|Melons|Mollusks|Nuts|Poultry food products|Sandwiches and burgers|Seeds|Snacks|Spices|Tomato products)$/i;
 
 /** Nouns that follow their kind in everyday English: "Cheese, cheddar" is "Cheddar cheese". */
 const TRAILING_NOUN_PATTERN =
@@ -57,7 +58,7 @@ function reorderSegments(segments: string[]): string[] {
     return [`${noun} ${modifier}`, ...details];
   }
   const isKindOfNoun = TRAILING_NOUN_PATTERN.test(noun) && KIND_PATTERN.test(modifier);
-  if (isKindOfNoun || (ANIMAL_PATTERN.test(noun) && modifier === "ground")) {
+  if (isKindOfNoun || (ANIMAL_PATTERN.test(noun) && /^ground$/i.test(modifier))) {
     const lowercaseNoun = noun.toLowerCase();
     return [
       modifier.toLowerCase().includes(lowercaseNoun) ? modifier : `${modifier} ${lowercaseNoun}`,
