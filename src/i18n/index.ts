@@ -2,6 +2,7 @@ import { use as registerPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { auth } from "./en/auth";
 import { common, validation } from "./en/common";
+import { editor } from "./en/editor";
 import { errors } from "./en/errors";
 import { leaderboard } from "./en/leaderboard";
 import { log } from "./en/log";
@@ -17,6 +18,7 @@ import { workouts } from "./en/workouts";
 const translation = {
   auth,
   common,
+  editor,
   errors,
   leaderboard,
   log,

@@ -1,4 +1,4 @@
-import type { Workout } from "@/services/api/generated";
+import type { Result, Workout } from "@/services/api/generated";
 import { buildResult, buildWorkout } from "../fixtures/workouts";
 import type { Handlers } from "../handler";
 import type { MockStore } from "../store";
@@ -18,6 +18,12 @@ export const workoutHandlers: Handlers = {
   }),
   listOwnWorkouts: ({ store, userId }) => ({ items: store.workouts.list(userId), nextCursor: null }),
   getWorkout: ({ store, path }) => getWorkout(store, path.id),
+  getWorkoutUsage({ store, userId, path }) {
+    const countResults = (results: Result[]): number =>
+      results.filter(({ workoutId }) => workoutId === path.id).length;
+    const ownResultCount = countResults(store.results.list(userId));
+    return { ownResultCount, hasOtherUserResults: countResults(store.results.listAll()) > ownResultCount };
+  },
   createWorkout: ({ store, userId, body }) =>
     store.workouts.create(userId, buildWorkout({ ...body, authorId: userId })),
   updateWorkout: ({ store, path, body }) => store.workouts.update(path.id, body),

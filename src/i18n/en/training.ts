@@ -11,6 +11,13 @@ export const training = {
   fitnessLevel: "Fitness level",
   fitnessLevelValue: "Fitness level {{fitnessLevel}}",
   logResult: "Log result",
+  movementPicker: {
+    all: "Any movement",
+    noMatchMessage: "Try another spelling, or a short form such as T2B.",
+    noMatchTitle: "No movement matches",
+    search: "Search movements",
+    selectedCount: "{{count}} selected",
+  },
   noFitnessLevel: "No fitness level yet",
   notRanked: "Not ranked",
   passed: "Passed",

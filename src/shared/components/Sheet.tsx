@@ -16,13 +16,15 @@ export interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
+  /** Stays in view above the scrolling content. The sheet then keeps its full height while a search filters that content. */
+  searchField?: ReactNode;
   /** Stays in view below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet that fills its parent. Render it as a route under `sheets/`, or through `SheetModal`. */
-export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, subtitle, onClose, searchField, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -40,7 +42,11 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
           aria-label={title}
           entering={ENTRY_ANIMATION}
           onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
+          style={[
+            styles.panel,
+            searchField !== undefined && styles.fullHeight,
+            { paddingBottom: insets.bottom + spacing.md },
+          ]}
         >
           <Row gap="md" style={styles.header}>
             <Column isFlexible>
@@ -55,6 +61,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
             </Column>
             <IconButton isFilled icon="close" label={t("common.close")} onPress={onClose} />
           </Row>
+          {searchField ? <View style={styles.searchField}>{searchField}</View> : null}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
@@ -78,6 +85,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  fullHeight: { flex: 1 },
+  searchField: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   header: { padding: spacing.lg, paddingBottom: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

@@ -34,29 +34,24 @@ export function WorkoutForm({ title, workout, onSave }: WorkoutFormProps): React
 
   return (
     <FormScreen title={title} submission={submission}>
-      <TextField control={form.control} name="name" label={t("workouts.editor.name")} autoFocus />
-      <TextField
-        control={form.control}
-        name="description"
-        label={t("workouts.editor.description")}
-        multiline
-      />
+      <TextField control={form.control} name="name" label={t("editor.name")} autoFocus />
+      <TextField control={form.control} name="description" label={t("editor.description")} multiline />
       <ChoiceField
         control={form.control}
         name="scoring"
-        label={t("workouts.editor.scoring")}
+        label={t("editor.scoring")}
         options={zScoring.options.map((value) => ({
           value,
-          label: t(`workouts.editor.scoringOptions.${value}`),
+          label: t(`editor.scoringOptions.${value}`),
         }))}
       />
       <ChoiceField
         control={form.control}
         name="visibility"
-        label={t("workouts.editor.visibility")}
+        label={t("editor.visibility")}
         options={zVisibility.options.map((value) => ({
           value,
-          label: t(`workouts.editor.visibilityOptions.${value}`),
+          label: t(`editor.visibilityOptions.${value}`),
         }))}
       />
     </FormScreen>
