@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
@@ -15,6 +16,11 @@ export function getToday(): string {
 
 export function addCalendarDays(date: string, dayCount: number): string {
   return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** Negative when `toDate` is the earlier one. A date without a time parses as UTC, where all days are equally long. */
+export function countCalendarDays(fromDate: string, toDate: string): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
 }
 
 /** Monday to Sunday of the week that contains `date`. */
@@ -35,6 +41,8 @@ const DATE_FORMATS = {
   monthDay: createDateFormat({ month: "short", day: "numeric" }),
   /** Mon, Oct 12 */
   weekdayMonthDay: createDateFormat({ weekday: "short", month: "short", day: "numeric" }),
+  /** Oct 2026 */
+  monthYear: createDateFormat({ month: "short", year: "numeric" }),
   /** Oct 12, 2026 */
   monthDayYear: createDateFormat({ month: "short", day: "numeric", year: "numeric" }),
 };

@@ -27,6 +27,7 @@ export const typography = {
   label: { fontSize: 14, lineHeight: 19, fontWeight: "600" },
   caption: { fontSize: 13, lineHeight: 18 },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
+  axisLabel: { fontSize: 12, lineHeight: 16 },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: "700" },
   sectionHeading: {
     fontSize: 12,
