@@ -1,2 +1,4 @@
+export * from "../dev/mock-api/fixtures/leaderboards";
 export * from "../dev/mock-api/fixtures/profiles";
+export * from "../dev/mock-api/fixtures/squads";
 export * from "../dev/mock-api/fixtures/workouts";

@@ -1,5 +1,7 @@
 import type { Movement, Profile, Result, Workout } from "@/services/api/generated";
 import { Collection } from "./collection";
+import { SAMPLE_DISTRIBUTION, SAMPLE_LEADERBOARD_ROWS } from "./fixtures/leaderboards";
+import { buildSampleSquad } from "./fixtures/squads";
 import { SAMPLE_BENCHMARKS, SAMPLE_MOVEMENTS } from "./fixtures/workouts";
 
 /** All that the mock API holds. What the real server derives is a fixture here, which a test can replace. */
@@ -11,6 +13,9 @@ export class MockStore {
   tokenGeneration = 0;
   benchmarks: Workout[] = SAMPLE_BENCHMARKS;
   movements: Movement[] = SAMPLE_MOVEMENTS;
+  squads = [buildSampleSquad()];
+  leaderboardRows = SAMPLE_LEADERBOARD_ROWS;
+  distribution = SAMPLE_DISTRIBUTION;
   /** Laid over each result that is created or updated. */
   derivedResultFields: Partial<Result> = {};
 }

@@ -1,10 +1,14 @@
 import type { Handlers } from "../handler";
 import { accountHandlers } from "./account";
 import { fitnessHandlers } from "./fitness";
+import { leaderboardHandlers } from "./leaderboards";
+import { squadHandlers } from "./squads";
 import { workoutHandlers } from "./workouts";
 
 export const handlers: Handlers = {
   ...accountHandlers,
   ...fitnessHandlers,
+  ...leaderboardHandlers,
+  ...squadHandlers,
   ...workoutHandlers,
 };

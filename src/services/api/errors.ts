@@ -10,3 +10,7 @@ export function getErrorStatus(error: unknown): number | undefined {
 export function getErrorBody(error: unknown): ErrorBody | undefined {
   return isAxiosError(error) ? zErrorBody.safeParse(error.response?.data).data : undefined;
 }
+
+export function isNotFoundError(error: unknown): boolean {
+  return getErrorBody(error)?.code === "not_found";
+}

@@ -1,0 +1,51 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import {
+  type Distribution,
+  getDistribution,
+  type GetDistributionData,
+  getLeaderboard,
+  getStanding,
+  type Leaderboard,
+  type Standing,
+} from "./generated";
+import { STORED_QUERY } from "./queryClient";
+import { readBody } from "./readBody";
+
+export type LeaderboardFilter = NonNullable<GetDistributionData["query"]>;
+
+export function useLeaderboard(
+  workoutId: string,
+  filter: LeaderboardFilter,
+): UseInfiniteQueryResult<InfiniteData<Leaderboard>> {
+  return useInfiniteQuery({
+    queryKey: ["leaderboard", filter, "pages", workoutId],
+    queryFn: ({ pageParam, signal }) =>
+      readBody(getLeaderboard({ path: { workoutId }, query: { ...filter, cursor: pageParam }, signal })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useDistribution(workoutId: string, filter: LeaderboardFilter): UseQueryResult<Distribution> {
+  return useQuery({
+    queryKey: ["leaderboard", filter, "distribution", workoutId],
+    queryFn: ({ signal }) => readBody(getDistribution({ path: { workoutId }, query: filter, signal })),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useStanding(workoutId: string): UseQueryResult<Standing> {
+  return useQuery({
+    ...STORED_QUERY,
+    queryKey: ["leaderboard", "standing", workoutId],
+    queryFn: ({ signal }) => readBody(getStanding({ path: { workoutId }, signal })),
+  });
+}
