@@ -3,7 +3,7 @@ import { createOpenApiDocument } from "../http/openApi.ts";
 import { servingCountSchema } from "../modules/food-entries/portion.ts";
 import { kcalPer100Schema, macroPer100Schema } from "../modules/foods/schemas.ts";
 import { ageSchema } from "../modules/profiles/schemas.ts";
-import { extraRepCountSchema } from "../modules/results/schemas.ts";
+import { extraRepCountSchema, setCountSchema } from "../modules/results/schemas.ts";
 import { routes } from "../routes.ts";
 
 /** Limits that the server applies outside a request schema. Publishing them lets the app's forms apply them too. */
@@ -13,6 +13,7 @@ const limitSchemas = [
   servingCountSchema,
   ageSchema,
   extraRepCountSchema,
+  setCountSchema,
 ];
 
 const document = createOpenApiDocument(routes, limitSchemas);

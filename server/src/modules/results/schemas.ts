@@ -8,6 +8,10 @@ const loadKgSchema = z.number().min(0).max(500).meta({ id: "LoadKg" });
 /** Extra reps stay below 1,000, so that `rounds * 1000 + reps` keeps its order. */
 export const extraRepCountSchema = z.int().min(0).max(999).meta({ id: "ExtraRepCount" });
 
+const MAX_SET_COUNT = 50;
+
+export const setCountSchema = z.int().min(1).max(MAX_SET_COUNT).meta({ id: "SetCount" });
+
 const setSchema = z.object({ reps: z.int().min(1).max(999), loadKg: loadKgSchema }).meta({ id: "LiftSet" });
 
 export const resultChangesSchema = z
@@ -21,7 +25,7 @@ export const resultChangesSchema = z
     loadKg: z
       .union([loadKgSchema, z.null()])
       .meta({ description: "Replaced by the heaviest set when `sets` is given." }),
-    sets: z.array(setSchema).min(1).max(50).nullable(),
+    sets: z.array(setSchema).min(1).max(MAX_SET_COUNT).nullable(),
     passed: z.boolean().nullable(),
     isCapped: z
       .boolean()

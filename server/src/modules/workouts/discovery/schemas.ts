@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { booleanQuerySchema, createTextSchema } from "../../../http/fields.ts";
-import { scoreSchema } from "../../results/schemas.ts";
+import { resultSchema } from "../../results/schemas.ts";
 import { searchQuerySchema } from "../../search/paging.ts";
 import { scoringSchema, workoutSchema } from "../schemas.ts";
 
@@ -21,13 +21,11 @@ export const popularWorkoutSchema = z
   .object({ ...workoutSchema.shape, userCount: z.int() })
   .meta({ id: "PopularWorkout" });
 
-const personalRecordScoreSchema = z.object({ ...scoreSchema.shape, rx: z.boolean() });
-
 export const recentWorkoutSchema = z
   .object({
     workout: workoutSchema,
     lastPerformedOn: z.iso.date(),
-    personalRecord: personalRecordScoreSchema.nullable(),
+    personalRecord: resultSchema.omit({ workout: true }).nullable(),
   })
   .meta({ id: "RecentWorkout" });
 
