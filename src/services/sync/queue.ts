@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand";
-import type { QueueItem, Rejection } from "./queueItem";
+import { getSupersededItems, type QueueItem, type Rejection } from "./queueItem";
 import { deleteItems, readItems, writeItems } from "./queueStorage";
 import type { ResourceName, RowOf } from "./resources";
 
@@ -24,7 +24,7 @@ export interface Queue {
   undoDelete: () => Promise<void>;
   retryRow: (rowId: string) => Promise<void>;
   discardRow: (rowId: string) => Promise<void>;
-  /** Removes an item that the server accepted, and the earlier items of its row. */
+  /** Removes an item that the server accepted, and the items that it supersedes. */
   completeItem: (item: QueueItem) => Promise<void>;
   rejectItem: (item: QueueItem, rejection: Rejection) => Promise<void>;
   close: () => void;
@@ -105,8 +105,7 @@ export async function openQueue(userId: string): Promise<Queue> {
       }
     },
     discardRow: (rowId) => removeItems(getRowItems(rowId)),
-    completeItem: (item) =>
-      removeItems(getRowItems(item.row.id).filter(({ sequence }) => sequence <= item.sequence)),
+    completeItem: (item) => removeItems(getSupersededItems(store.getState().items, item)),
     rejectItem: (item, rejection) => putItems([{ ...item, rejection }]),
     close: () => clearTimeout(undoTimer),
   };

@@ -47,6 +47,14 @@ export function findNextItem(items: QueueItem[]): QueueItem | undefined {
   return undefined;
 }
 
+/** `item` itself, the earlier items of its row and, if it is a delete, those of its child rows. */
+export function getSupersededItems(items: QueueItem[], item: QueueItem): QueueItem[] {
+  return items.filter(({ sequence, resource, row }) => {
+    const isDeletedChild = item.action === "delete" && getParentId(resource, row) === item.row.id;
+    return sequence <= item.sequence && (row.id === item.row.id || isDeletedChild);
+  });
+}
+
 /** One item for each rejected row, holding the row as it was saved last. */
 export function getRejectedItems(items: QueueItem[]): (QueueItem & { rejection: Rejection })[] {
   return items.flatMap(({ rejection, ...item }) => {
