@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { ColorName } from "../theme/colors";
+import { radius, spacing } from "../theme/tokens";
+import { createThemedStyles, useTheme } from "../theme/useTheme";
+
+interface ProgressBarProps {
+  /** The filled share. A value above 1 fills the bar. */
+  fraction: number;
+  color?: ColorName;
+  height?: number;
+}
+
+/** Always decorative: the text beside a bar states its value. */
+export function ProgressBar({
+  fraction,
+  color = "primary",
+  height = spacing.sm,
+}: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
+  return (
+    <View aria-hidden style={[styles.track, { height }]}>
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { overflow: "hidden", borderRadius: radius.full, backgroundColor: colors.surfaceVariant },
+  fill: { height: "100%", borderRadius: radius.full },
+}));
