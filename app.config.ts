@@ -10,7 +10,7 @@ const isDevelopment = process.env.APP_ENV === "development";
 function readSetting(name: string): string {
   const value = process.env[name] ?? "";
   if (value === "" && !isDevelopment) {
-    throw new Error(`${name} is not set. Set it for a release build, or set APP_ENV=development.`);
+    throw new Error(`${name} is not set. A release build needs it.`);
   }
   return value;
 }

@@ -20,7 +20,8 @@ const host = process.env.DEV_HOST ?? findLanAddress() ?? "localhost";
 const apiUrl = `http://${host}:${apiPort}`;
 Object.assign(process.env, {
   DEV_HOST: host,
-  APP_ENV: "development",
+  // Expo needs no account and no version lookup to serve the app.
+  EXPO_OFFLINE: "1",
   API_URL: apiUrl,
   OIDC_ISSUER: `http://${host}:${identityProviderPort}`,
   OIDC_CLIENT_ID: "repmark-app",
