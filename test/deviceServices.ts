@@ -12,6 +12,7 @@ export function buildDeviceServices(overrides: Partial<DeviceServices> = {}): De
       redirectUri: "unused",
     })),
     requestConfirmation: jest.fn(async () => true),
+    setNativeAppearance: jest.fn(),
     DatePicker: PhoneDatePicker,
     ...overrides,
   };

@@ -18,5 +18,8 @@ export const browserDeviceServices: DeviceServices = {
   secureStorage: AsyncStorage,
   requestAuthorizationCode,
   requestConfirmation: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
+  setNativeAppearance(appearance) {
+    document.documentElement.style.colorScheme = appearance === "system" ? "light dark" : appearance;
+  },
   DatePicker: BrowserDatePicker,
 };

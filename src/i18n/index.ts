@@ -1,6 +1,7 @@
 import { use as registerPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { auth } from "./en/auth";
+import { body } from "./en/body";
 import { common, validation } from "./en/common";
 import { editor } from "./en/editor";
 import { errors } from "./en/errors";
@@ -17,6 +18,7 @@ import { workouts } from "./en/workouts";
 
 const translation = {
   auth,
+  body,
   common,
   editor,
   errors,

@@ -10,6 +10,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { startConnectivityMonitor } from "@/services/api/connectivity";
 import { useDeviceServices } from "@/services/device/DeviceServices";
 import { loadSession, useSessionStore } from "@/services/session/sessionStore";
+import { loadAppearance, useAppearanceStore } from "@/shared/theme/appearanceStore";
 import { DISPLAY_FONT_FAMILY } from "@/shared/theme/tokens";
 import { ThemeProvider } from "./ThemeProvider";
 
@@ -21,9 +22,11 @@ export function RootLayout(): ReactNode {
   });
   const isSessionLoaded = useSessionStore((state) => state.storage !== null);
   const isSignedIn = useSessionStore((state) => state.session !== null);
-  const isReady = isSessionLoaded && (areFontsLoaded || fontError !== null);
+  const isAppearanceLoaded = useAppearanceStore((state) => state.isLoaded);
+  const isReady = isSessionLoaded && isAppearanceLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => void loadSession(secureStorage), [secureStorage]);
+  useEffect(() => void loadAppearance(), []);
   useEffect(() => startConnectivityMonitor(), []);
   useEffect(() => {
     if (isReady) {

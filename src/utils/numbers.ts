@@ -9,9 +9,13 @@ export function formatNumber(value: number, maxDecimalCount: 0 | 1 | 2 = 0): str
   return NUMBER_FORMATS[maxDecimalCount].format(value);
 }
 
+export function roundDecimals(value: number, decimalCount: number): number {
+  return Math.round(value * 10 ** decimalCount) / 10 ** decimalCount;
+}
+
 /** For a form's initial value. The text always passes `parseDecimal`. */
 export function formatNumberInput(value: number | null | undefined): string {
-  return value === null || value === undefined ? "" : String(Math.round(value * 100) / 100);
+  return value === null || value === undefined ? "" : String(roundDecimals(value, 2));
 }
 
 /** Reads `82.5` and `82,5` alike. Three decimals are rejected, because `1,250` could also mean 1250. */

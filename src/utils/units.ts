@@ -12,6 +12,11 @@ export const MASS_UNITS: Record<UnitSystem, Unit> = {
   imperial: { symbol: "lb", storedValue: 0.45359237 },
 };
 
+export const LENGTH_UNITS: Record<UnitSystem, Unit> = {
+  metric: { symbol: "cm", storedValue: 1 },
+  imperial: { symbol: "in", storedValue: 2.54 },
+};
+
 export function convertToStored(value: number, unit: Unit): number {
   return Math.round(value * unit.storedValue * 10_000) / 10_000;
 }

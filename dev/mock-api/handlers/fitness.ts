@@ -1,11 +1,8 @@
 import type { Handlers } from "../handler";
 
 export const fitnessHandlers: Handlers = {
-  getFitness: () => ({
-    fitnessLevel: null,
-    missingDomainCount: 3,
-    domains: [],
-    strengths: [],
-    weaknesses: [],
+  getFitness: ({ store }) => store.fitness,
+  listRecords: ({ store, userId }) => ({
+    items: store.results.list(userId).filter((result) => result.isPr && result.workout.isBenchmark),
   }),
 };

@@ -1,6 +1,7 @@
 import type { Handlers } from "../handler";
 import { accountHandlers } from "./account";
 import { fitnessHandlers } from "./fitness";
+import { measureHandlers } from "./measures";
 import { leaderboardHandlers } from "./leaderboards";
 import { squadHandlers } from "./squads";
 import { workoutHandlers } from "./workouts";
@@ -8,6 +9,7 @@ import { workoutHandlers } from "./workouts";
 export const handlers: Handlers = {
   ...accountHandlers,
   ...fitnessHandlers,
+  ...measureHandlers,
   ...leaderboardHandlers,
   ...squadHandlers,
   ...workoutHandlers,

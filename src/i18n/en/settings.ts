@@ -1,4 +1,7 @@
 export const settings = {
+  title: "Settings",
+  editProfile: "Edit profile",
+  profileSummary: "{{sex}} · Born {{birthYear}}",
   displayName: "Display name",
   displayNameHint: "Shown on leaderboards and in your squads.",
   sex: "Sex",
@@ -14,6 +17,67 @@ export const settings = {
   kcalUnit: "kcal",
   gramUnit: "g",
   macroKcal: "These macros add up to {{kcal}} kcal.",
+  dailyTargets: "Daily targets",
+  dailyTargetsHint: "Nutrition compares each day with these. Leave a field empty to have no target for it.",
+  noTargets: "Set your calories and macros",
+  targetSummary: {
+    kcalTarget: "{{value}} kcal",
+    proteinGTarget: "P\u00a0{{value}}",
+    carbsGTarget: "C\u00a0{{value}}",
+    fatGTarget: "F\u00a0{{value}}",
+  },
+  preferences: "Preferences",
+  appearance: "Appearance",
+  appearanceOptions: { system: "System", light: "Light", dark: "Dark" },
+  about: "About",
+  version: "Version",
+  credits: {
+    title: "Data credits",
+    groups: { food: "Food data", design: "Font and icons" },
+    sources: {
+      usda: {
+        title: "USDA FoodData Central",
+        notice:
+          "Common and branded foods from the U.S. Department of Agriculture, Agricultural Research Service. Public domain.",
+      },
+      openFoodFacts: {
+        title: "Open Food Facts",
+        notice:
+          "Contains information from Open Food Facts, © its contributors, made available under the Open Database License (ODbL).",
+      },
+      menuStat: { title: "MenuStat", notice: "Restaurant menu items, as the chains publish them." },
+      font: { title: "Barlow Condensed", notice: "© The Barlow Project Authors. SIL Open Font License 1.1." },
+      icons: { title: "Ionicons", notice: "© Ionic. MIT License." },
+    },
+  },
+  account: "Account",
+  deletion: {
+    title: "Delete account",
+    introduction: "This happens at once and can't be undone.",
+    deletedHeading: "What gets deleted",
+    deletedData: {
+      profile: "Your profile and fitness level",
+      training: "Your results, records, ranks and the workouts only you have logged",
+      health: "Your food diary and measurements",
+      squads: "Your squad memberships",
+      device: "Everything saved on this phone, synced or not",
+    },
+    ownedSquads_one: "Your squad gets deleted too",
+    ownedSquads_other: "Your squads get deleted too",
+    onlyMember: "You're its only member.",
+    otherMembers_one: "To keep it for {{count}} other member, transfer it first.",
+    otherMembers_other: "To keep it for {{count}} other members, transfer it first.",
+    retainedHeading: "What stays",
+    retainedData:
+      "Workouts that others have logged and products you added by barcode stay, without your name.",
+    submit: "Delete my account",
+    confirmTitle: "Delete your account?",
+    confirmMessage_zero: "Your profile, results, food diary and measurements will be gone for good.",
+    confirmMessage_one:
+      "Your profile, results, food diary and measurements will be gone for good, and so will your squad {{squads}}.",
+    confirmMessage_other:
+      "Your profile, results, food diary and measurements will be gone for good, and so will your squads {{squads}}.",
+  },
   signOut: "Sign out",
   signOutTitle: "Sign out?",
   signOutPending_one:

@@ -6,7 +6,7 @@ export const sync = {
   rejectedBanner_one: "{{count}} change couldn't be synced.",
   rejectedBanner_other: "{{count}} changes couldn't be synced.",
   review: "Review",
-  deleted: { result: "Result deleted", workout: "Workout deleted" },
+  deleted: { measure: "Measurement deleted", result: "Result deleted", workout: "Workout deleted" },
   title: "Needs attention",
   emptyTitle: "All caught up",
   emptyMessage: "Nothing needs your attention.",

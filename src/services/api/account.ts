@@ -6,7 +6,15 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { type Account, getAccount, type Profile, type ProfileInput, saveProfile } from "./generated";
+import { endSession } from "@/services/session/sessionStore";
+import {
+  type Account,
+  deleteAccount,
+  getAccount,
+  type Profile,
+  type ProfileInput,
+  saveProfile,
+} from "./generated";
 import { ESSENTIAL_QUERY, invalidateRoots } from "./queryClient";
 import { readBody } from "./readBody";
 
@@ -37,5 +45,13 @@ export function useSaveProfile(): UseMutationResult<Account, Error, ProfileInput
       queryClient.setQueryData(accountQuery.queryKey, account);
       void invalidateRoots(queryClient, ["result", "fitness", "leaderboard", "squad"]);
     },
+  });
+}
+
+/** Ending the session with this reason also erases the account's queue and cache from the device. */
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () => readBody(deleteAccount()),
+    onSuccess: () => endSession("accountDeleted"),
   });
 }

@@ -23,12 +23,16 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
+export type Appearance = "system" | "light" | "dark";
+
 /** What only a phone can do. Each entry point hands its own implementation to `registerApp`. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
   /** Runs the provider's sign-in page. Resolves to null when the user closes it. */
   requestAuthorizationCode: () => Promise<SignInInput | null>;
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  /** Colors what the system draws, such as dialogs, pickers and keyboards. */
+  setNativeAppearance: (appearance: Appearance) => void;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

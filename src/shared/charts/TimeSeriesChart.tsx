@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { countCalendarDays, formatDate } from "@/utils/dates";
 import { Column, Row } from "../components/Stack";
 import { Text } from "../components/Text";
-import { spacing } from "../theme/tokens";
+import { spacing, typography } from "../theme/tokens";
 import { ChartTooltip } from "./ChartTooltip";
 import { buildTimeSeriesModel, findNearestPoint, type TimeSeriesPoint } from "./timeSeriesModel";
 import { PLOT_INSET, TimeSeriesPlot } from "./TimeSeriesPlot";
@@ -29,6 +29,11 @@ interface TimeSeriesChartProps {
   /** Puts the lowest value at the top, for a score where lower is better. */
   isInverted?: boolean;
   height?: number;
+}
+
+/** The height of a whole chart with a plot of `height`, for whatever takes its place. */
+export function getChartHeight(height: number): number {
+  return height + spacing.xl + typography.axisLabel.lineHeight;
 }
 
 /** A line on a date axis. A tap or a sideways drag shows a point's value. Renders nothing without points. */

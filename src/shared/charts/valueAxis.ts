@@ -1,3 +1,5 @@
+import { roundDecimals } from "@/utils/numbers";
+
 /** Decides which steps count as round. A `duration` is in seconds. */
 export type ValueScale = "decimal" | "integer" | "duration";
 
@@ -16,7 +18,7 @@ const MIN_RELATIVE_STEP = 0.004;
 
 /** Removes binary rounding error, as in `3 * 0.1`. */
 function roundFloat(value: number): number {
-  return Math.round(value * 1e6) / 1e6;
+  return roundDecimals(value, 6);
 }
 
 /** Three or four ascending, evenly spaced, round values that cover the non-negative `values`. */

@@ -1,10 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useState } from "react";
-import { RefreshControl, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, spacing } from "../theme/tokens";
-import { createThemedStyles, useTheme } from "../theme/useTheme";
+import { createThemedStyles } from "../theme/useTheme";
 import { type ListQuery, ListStatus } from "./ListStatus";
+import { PullToRefresh } from "./PullToRefresh";
 import { SectionHeader, type SectionHeaderProps } from "./SectionHeader";
 
 export interface Section<Item> {
@@ -50,16 +51,8 @@ function flattenSections<Item>(sections: Section<Item>[], getItemKey: (item: Ite
 export function SectionList<Item>(props: SectionListProps<Item>): ReactElement {
   const { query, sections, getItemKey, renderItem, header, emptyState, bottomPadding, onRefresh } = props;
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const cells = flattenSections(sections, getItemKey);
-
-  async function handleRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([query.refetch(), onRefresh?.()]);
-    setIsRefreshing(false);
-  }
 
   function handleEndReached(): void {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -86,13 +79,7 @@ export function SectionList<Item>(props: SectionListProps<Item>): ReactElement {
       renderItem={renderCell}
       ListHeaderComponent={<>{header}</>}
       ListFooterComponent={<ListStatus query={query} isEmpty={cells.length === 0} emptyState={emptyState} />}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          tintColor={colors.onSurfaceVariant}
-          onRefresh={() => void handleRefresh()}
-        />
-      }
+      refreshControl={<PullToRefresh onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])} />}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}

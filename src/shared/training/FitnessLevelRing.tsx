@@ -5,7 +5,8 @@ import Svg, { Circle } from "react-native-svg";
 import { Text } from "../components/Text";
 import { useTheme } from "../theme/useTheme";
 
-const MAX_FITNESS_LEVEL = 99;
+/** Also the highest domain score. */
+export const MAX_FITNESS_LEVEL = 99;
 const DIAMETER = 76;
 const STROKE_WIDTH = 7;
 const RADIUS = (DIAMETER - STROKE_WIDTH) / 2;

@@ -5,6 +5,7 @@ import type { QueueItem, Rejection } from "@/services/sync/queueItem";
 import type { ResourceName, RowOf } from "@/services/sync/resources";
 import type { IconName } from "@/shared/components/Icon";
 import { getErrorCodeText } from "@/shared/errorText";
+import { describeMeasure } from "@/shared/profile/measureValues";
 import { formatScoreText } from "@/shared/training/formatScore";
 import { formatDate } from "@/utils/dates";
 
@@ -18,6 +19,12 @@ interface RowDescription {
 }
 
 const describers: { [Name in ResourceName]: (row: RowOf<Name>, units: Units) => RowDescription } = {
+  measure: (measure, units) => ({
+    icon: "body-outline",
+    title: describeMeasure(measure, units),
+    subtitle: formatDate(measure.measuredOn, "monthDayYear"),
+    editHref: `/body/${measure.id}`,
+  }),
   result: (result, units) => ({
     icon: "stopwatch-outline",
     title: result.workout.name,

@@ -3,6 +3,7 @@ import { appConfig } from "@/services/appConfig";
 import { runAuthorizationCodeFlow } from "../authorizationCode";
 import type { DeviceServices } from "../DeviceServices";
 import { PhoneDatePicker } from "./PhoneDatePicker";
+import { setNativeAppearance } from "./setNativeAppearance";
 import { showConfirmationAlert } from "./showConfirmationAlert";
 
 export const phoneDeviceServices: DeviceServices = {
@@ -17,5 +18,6 @@ export const phoneDeviceServices: DeviceServices = {
   },
   requestAuthorizationCode: () => runAuthorizationCodeFlow(appConfig.oidcIssuer, appConfig.oidcClientId),
   requestConfirmation: showConfirmationAlert,
+  setNativeAppearance,
   DatePicker: PhoneDatePicker,
 };

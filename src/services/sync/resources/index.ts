@@ -1,9 +1,11 @@
-import type { Result, Workout } from "@/services/api/generated";
+import type { Measure, Result, Workout } from "@/services/api/generated";
 import type { Resource } from "../resource";
+import { type MeasureFilter, measureResource } from "./measureResource";
 import { type ResultFilter, resultResource } from "./resultResource";
 import { type WorkoutFilter, workoutResource } from "./workoutResource";
 
 interface ResourceTypes {
+  measure: { row: Measure; filter: MeasureFilter };
   result: { row: Result; filter: ResultFilter };
   workout: { row: Workout; filter: WorkoutFilter };
 }
@@ -13,6 +15,7 @@ export type RowOf<Name extends ResourceName> = ResourceTypes[Name]["row"];
 export type FilterOf<Name extends ResourceName> = ResourceTypes[Name]["filter"];
 
 export const resources: { [Name in ResourceName]: Resource<RowOf<Name>, FilterOf<Name>> } = {
+  measure: measureResource,
   result: resultResource,
   workout: workoutResource,
 };

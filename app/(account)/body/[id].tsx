@@ -1,0 +1,1 @@
+export { EditMeasureScreen as default } from "@/features/profile/screens/EditMeasureScreen";

@@ -1,0 +1,1 @@
+export { NewMeasureScreen as default } from "@/features/profile/screens/NewMeasureScreen";

@@ -1,0 +1,99 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { useBenchmarks } from "@/services/api/catalogue";
+import { useBenchmarkRecords } from "@/services/api/fitness";
+import type { Result, Workout } from "@/services/api/generated";
+import { Icon } from "@/shared/components/Icon";
+import { SectionHeader } from "@/shared/components/SectionHeader";
+import { Skeleton } from "@/shared/components/Skeleton";
+import { Row } from "@/shared/components/Stack";
+import { Text } from "@/shared/components/Text";
+import { Touchable } from "@/shared/components/Touchable";
+import { radius, spacing, typography } from "@/shared/theme/tokens";
+import { createThemedStyles } from "@/shared/theme/useTheme";
+import { ScoreFigure } from "@/shared/training/ScoreFigure";
+import { LoadErrorBanner } from "./LoadErrorBanner";
+
+const TILE_COUNT = 3;
+const TILE_HEIGHT = 76;
+/** Fits 1:02:30 at the default text size. Tiles wrap when they no longer fit side by side. */
+const MIN_TILE_WIDTH = 90;
+
+function RecordTile({ workout, record }: { workout: Workout; record?: Result }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Touchable
+      onPress={() => router.push(`/workout/${workout.id}`)}
+      style={[styles.tile, !record && styles.emptyTile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+    >
+      <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+        {workout.name}
+      </Text>
+      {record ? (
+        <ScoreFigure score={record} workout={workout} />
+      ) : (
+        <Row gap="xxs" style={styles.invitation}>
+          <Text variant="label">{t("profile.tryBenchmark")}</Text>
+          <Icon name="chevron-forward" size={14} />
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+/** The newest records. Well-known benchmarks without a record fill the remaining tiles. */
+function RecordTiles({ records }: { records: Result[] }): ReactElement {
+  const { data: benchmarks = [] } = useBenchmarks();
+  const tiles = [
+    ...records.map((record) => ({ workout: record.workout, record })),
+    ...benchmarks
+      .filter((workout) => !records.some((record) => record.workoutId === workout.id))
+      .map((workout) => ({ workout })),
+  ];
+  return (
+    <Row gap="sm" align="stretch" isWrapping>
+      {tiles.slice(0, TILE_COUNT).map((tile) => (
+        <RecordTile key={tile.workout.id} {...tile} />
+      ))}
+    </Row>
+  );
+}
+
+export function RecordsSection(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const query = useBenchmarkRecords();
+  const records = query.data;
+  return (
+    <>
+      <SectionHeader
+        title={t("profile.records")}
+        action={
+          records?.length ? { label: t("common.seeAll"), onPress: () => router.push("/records") } : undefined
+        }
+      />
+      {records && <RecordTiles records={records} />}
+      {!records && (query.error ? <LoadErrorBanner query={query} /> : <Skeleton height={TILE_HEIGHT} />)}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: TILE_HEIGHT,
+    justifyContent: "space-between",
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  emptyTile: { borderStyle: "dashed", borderColor: colors.outline, backgroundColor: "transparent" },
+  invitation: { minHeight: typography.score.lineHeight },
+}));
