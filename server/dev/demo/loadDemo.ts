@@ -9,7 +9,7 @@ import { type ProfileRow, profiles } from "../../src/db/schema/profiles.ts";
 import { results } from "../../src/db/schema/results.ts";
 import { workouts } from "../../src/db/schema/workouts.ts";
 import { runAllTasks } from "../../src/maintenance/tasks.ts";
-import { rebuildRankings } from "../../src/modules/results/rankings.ts";
+import { rebuildRankings } from "../../src/modules/results/rebuild.ts";
 import { devConfig } from "../config.ts";
 import { generateAthletes } from "./athletes.ts";
 import { modelBenchmarks } from "./benchmarkModels.ts";

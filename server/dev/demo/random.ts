@@ -5,6 +5,8 @@ import { v5 as createUuidV5 } from "uuid";
 const ID_NAMESPACE = "7b0c1f6e-5d1a-4c59-9a57-3f0e8d2b6c41";
 
 export interface Random {
+  /** Returns a value from 0 up to, but not including, 1. */
+  drawFraction: () => number;
   /** Returns true with the given probability. */
   drawBoolean: (probability: number) => boolean;
   /** Returns an integer from `min` to `max`, both included. */
@@ -23,6 +25,7 @@ export function createRandom(seed: number): Random {
   }
 
   return {
+    drawFraction: source,
     drawBoolean: (probability) => source() < probability,
     drawInteger,
     drawNormal: randomNormal.source(source)(),

@@ -19,6 +19,8 @@ export function connectDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling takes hundreds of milliseconds, and on large tables the estimates of short statements trigger it.
+    options: "-c jit=off",
     ...poolConfig,
   });
 

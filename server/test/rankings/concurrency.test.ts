@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { rebuildRankings } from "../../src/modules/results/rankings.ts";
+import { rebuildRankings } from "../../src/modules/results/rebuild.ts";
 import { buildProfileInput } from "../builders.ts";
 import { createResult, createWorkout } from "../requests.ts";
 import { startTestServer, type TestUser } from "../testServer.ts";

@@ -5,7 +5,7 @@ import { results as resultsTable } from "../../src/db/schema/results.ts";
 import { squadMembers, squads } from "../../src/db/schema/squads.ts";
 import { workouts as workoutsTable } from "../../src/db/schema/workouts.ts";
 import { getCurrentYear } from "../../src/modules/profiles/schemas.ts";
-import { rebuildRankings } from "../../src/modules/results/rankings.ts";
+import { rebuildRankings } from "../../src/modules/results/rebuild.ts";
 import { computeScore } from "../../src/modules/results/score.ts";
 import type { WorkoutInput } from "../../src/modules/workouts/schemas.ts";
 import { buildProfileInput, getDateDaysAgo } from "../builders.ts";

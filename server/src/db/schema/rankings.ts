@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import {
   bigint,
   date,
@@ -47,6 +47,19 @@ export const bestResults = pgTable(
   ],
 );
 
+/** Selects the rows of `score_distribution` for the pools that have at least `minUserCount` users. */
+export function selectScoreDistribution(minUserCount: number): SQL {
+  return sql.raw(`
+  select workout_id, sex, sort_key, count(*)::integer as user_count,
+    (sum(count(*)) over (partition by workout_id, sex order by sort_key desc))::integer as cumulative_count
+  from best_results
+  where (workout_id, sex) in (
+    select workout_id, sex from best_results group by workout_id, sex having count(*) >= ${minUserCount}
+  )
+  group by workout_id, sex, sort_key
+`);
+}
+
 /**
  * User counts by score, for each workout and sex with at least 1,000 users. Smaller pools are counted live.
  * The migration adds a unique index on (workout_id, sex, sort_key).
@@ -58,15 +71,7 @@ export const scoreDistribution = pgMaterializedView("score_distribution", {
   userCount: integer().notNull(),
   /** The users with this score or a worse one. In a pool's first row, that is the size of the pool. */
   cumulativeCount: integer().notNull(),
-}).as(sql`
-  select workout_id, sex, sort_key, count(*)::integer as user_count,
-    (sum(count(*)) over (partition by workout_id, sex order by sort_key desc))::integer as cumulative_count
-  from best_results
-  where (workout_id, sex) in (
-    select workout_id, sex from best_results group by workout_id, sex having count(*) >= 1000
-  )
-  group by workout_id, sex, sort_key
-`);
+}).as(selectScoreDistribution(1000));
 
 /** A domain without a score has no row. */
 export const domainScores = pgTable(

@@ -1,8 +1,20 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { results } from "../../db/schema/results.ts";
 import { BEST_RESULT_FIRST } from "../results/personalRecord.ts";
 import { isInScope, joinProfiles, type ResultScope } from "../results/scope.ts";
+
+/** Returns an insert without a conflict clause. `source` has the columns of `results`. */
+export function insertBestResults(source: SQLWrapper, scope: ResultScope): SQL {
+  return sql`
+    insert into best_results as stored (user_id, workout_id, result_id, sort_key, performed_on, sex, birth_year)
+    select distinct on (user_id, workout_id) user_id, workout_id, results.id, sort_key, performed_on, sex, birth_year
+    from ${source} as results
+    ${joinProfiles(scope)}
+    where ${isInScope(results, scope)} and is_ranked
+    order by user_id, workout_id, ${BEST_RESULT_FIRST}
+  `;
+}
 
 /** Unlike a PR, a best result can be a failed attempt: the users who passed are compared with those who did not. */
 export async function updateBestResults(tx: Queryable, scope: ResultScope): Promise<void> {
@@ -11,12 +23,7 @@ export async function updateBestResults(tx: Queryable, scope: ResultScope): Prom
     where result_id in (select id from results where ${isInScope(results, scope)} and not is_ranked)
   `);
   await tx.execute(sql`
-    insert into best_results as stored (user_id, workout_id, result_id, sort_key, performed_on, sex, birth_year)
-    select distinct on (user_id, workout_id) user_id, workout_id, results.id, sort_key, performed_on, sex, birth_year
-    from results
-    ${joinProfiles(scope)}
-    where ${isInScope(results, scope)} and is_ranked
-    order by user_id, workout_id, ${BEST_RESULT_FIRST}
+    ${insertBestResults(results, scope)}
     on conflict (user_id, workout_id) do update
     set (result_id, sort_key, performed_on, sex, birth_year) =
       (excluded.result_id, excluded.sort_key, excluded.performed_on, excluded.sex, excluded.birth_year)

@@ -1,4 +1,4 @@
-import { type SQL, sql } from "drizzle-orm";
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { scoreDistribution } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
@@ -14,35 +14,44 @@ export const scoreDistributionTask: PeriodicTask = {
   run: (tx) => tx.refreshMaterializedView(scoreDistribution).concurrently(),
 };
 
+// A percentile is an SQL expression over the `results` and `profiles` rows of the enclosing query. The pool includes the
+// user's own best result, which is never worse than this one, so only the divisor has to leave it out.
+
 /**
- * The percentile of a ranked result, as an SQL expression over the `results` and `profiles` rows of the enclosing query.
- * A pool in `score_distribution` takes two index lookups, and any other pool is counted. The pool includes the user's own
- * best result, which is never worse than this one, so only the divisor has to leave it out. `least` covers the case
- * that the view still holds an older, worse best result.
+ * Takes two index lookups in `distribution`, which has the columns of `score_distribution`, and is null for a pool that it
+ * lacks. `least` covers the case that it still holds an older, worse best result.
  */
-export const PERCENTILE: SQL = sql`round(coalesce(
-  (
-    select least(100, 100.0 * coalesce((
-      select worse.cumulative_count from score_distribution as worse
+export function lookUpPercentile(distribution: SQLWrapper): SQL {
+  return sql`(
+    select round(least(100, 100.0 * coalesce((
+      select worse.cumulative_count from ${distribution} as worse
       where worse.workout_id = results.workout_id and worse.sex = profiles.sex and worse.sort_key > results.sort_key
       order by worse.sort_key limit 1
-    ), 0) / (pool.cumulative_count - 1))
-    from score_distribution as pool
+    ), 0) / (pool.cumulative_count - 1)), 2)
+    from ${distribution} as pool
     where pool.workout_id = results.workout_id and pool.sex = profiles.sex
     order by pool.sort_key limit 1
-  ),
-  (
-    select 100.0 * count(*) filter (where pool.sort_key > results.sort_key) / (count(*) - 1)
-    from best_results as pool
-    where pool.workout_id = results.workout_id and pool.sex = profiles.sex
-    having count(*) - 1 >= ${MIN_OTHER_USER_COUNT}
-  )
-), 2)`;
+  )`;
+}
 
-export async function updatePercentiles(tx: Queryable, scope: ResultScope): Promise<void> {
+export const COUNTED_PERCENTILE: SQL = sql`(
+  select round(100.0 * count(*) filter (where pool.sort_key > results.sort_key) / (count(*) - 1), 2)
+  from best_results as pool
+  where pool.workout_id = results.workout_id and pool.sex = profiles.sex
+  having count(*) - 1 >= ${MIN_OTHER_USER_COUNT}
+)`;
+
+/** The percentile of a ranked result. Only a pool that is too small for `score_distribution` is counted. */
+export const PERCENTILE: SQL = sql`coalesce(${lookUpPercentile(scoreDistribution)}, ${COUNTED_PERCENTILE})`;
+
+export async function updatePercentiles(
+  tx: Queryable,
+  scope: ResultScope,
+  percentile = PERCENTILE,
+): Promise<void> {
   await tx.execute(sql`
     with computed as materialized (
-      select results.id, percentile as stored_percentile, case when is_ranked then ${PERCENTILE} end as percentile
+      select results.id, percentile as stored_percentile, case when is_ranked then ${percentile} end as percentile
       from results
       ${joinProfiles(scope)}
       where ${isInScope(results, scope)}
