@@ -25,6 +25,9 @@ const NUTRIENT_COLUMN_CONFIG = { precision: 9, scale: 4, mode: "number" } as con
 
 export const MAX_SEARCH_TIER = 15;
 
+/** Search reads tier after tier, from 0 (short names, popular foods), until it has enough candidates. */
+const SEARCH_TIER = `least(greatest(length(name) / 4 - prominence - (3 * log(user_count + 1))::integer, 0), ${MAX_SEARCH_TIER})`;
+
 const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 
 export const foods = pgTable(
@@ -67,12 +70,8 @@ export const foods = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`normalize_search_text(coalesce(brand, ''))`),
     searchVector: tsvector().generatedAlwaysAs(
-      sql`build_prefix_vector(coalesce(brand, '') || ' ' || name || ' ' || keywords)`,
-    ),
-    /** Search reads tier after tier, from 0 (short names, popular foods), until it has enough candidates. */
-    searchTier: integer().generatedAlwaysAs(
       sql.raw(
-        `least(greatest(length(name) / 4 - prominence - (3 * log(user_count + 1))::integer, 0), ${MAX_SEARCH_TIER})`,
+        `build_food_search_vector(source, ${SEARCH_TIER}, coalesce(brand, '') || ' ' || name || ' ' || keywords)`,
       ),
     ),
     ...createdAtColumn,
@@ -84,9 +83,9 @@ export const foods = pgTable(
     index("foods_owner_index").on(table.ownerId),
     // Each tier's index scan also reads the whole pending list, so that list is kept short.
     index("foods_search_index")
-      .using("gin", table.source, table.searchTier, table.searchVector)
+      .using("gin", table.searchVector)
       .where(sql`owner_id is null`)
-      .with({ gin_pending_list_limit: 256 }),
+      .with({ gin_pending_list_limit: 64 }),
   ],
 );
 

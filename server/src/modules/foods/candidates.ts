@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { foodSourceEnum, MAX_SEARCH_TIER } from "../../db/schema/foods.ts";
 import { matchAll, matchAny, quoteLexeme } from "../search/tsQuery.ts";
@@ -7,11 +7,22 @@ import type { FoodSource } from "./schemas.ts";
 
 const CANDIDATE_COUNT_PER_SOURCE = 200;
 
-/** `build_prefix_vector` stores each prefix as a lexeme, so a prefix costs one index key, however common it is. */
-function buildPrefixQuery(terms: QueryTerm[]): string {
-  return matchAll(
-    terms.map(({ prefix, spellings }) => matchAny([`${prefix}*`, ...spellings.flat()].map(quoteLexeme))),
-  );
+/** A prefix up to this length would match too many words, so it is stored as a lexeme of its own. */
+const MAX_STORED_PREFIX_LENGTH = 2;
+
+/** Returns one tsquery for each tier of `source`, with lexemes as the SQL function `build_food_search_vector` writes them. */
+function buildTierQueries(terms: QueryTerm[], source: FoodSource): string[] {
+  return Array.from({ length: MAX_SEARCH_TIER + 1 }, (_, tier) => {
+    const matchWord = (word: string): string => quoteLexeme(`${source.charAt(0)}${tier}:${word}`);
+    const matchPrefix = (prefix: string): string =>
+      prefix.length <= MAX_STORED_PREFIX_LENGTH ? matchWord(`${prefix}*`) : `${matchWord(prefix)}:*`;
+    return matchAll(
+      terms.map(({ prefix, spellings }) => {
+        const otherWords = spellings.flat().filter((word) => !word.startsWith(prefix));
+        return matchAny([matchPrefix(prefix), ...otherWords.map(matchWord)]);
+      }),
+    );
+  });
 }
 
 /**
@@ -24,30 +35,30 @@ export async function findCandidates(
   terms: QueryTerm[],
   source: FoodSource | undefined,
 ): Promise<Candidate[]> {
-  const sources = sql`${sql.param(source ? [source] : foodSourceEnum.enumValues)}::food_source[]`;
-  const isMatch = sql`search_vector @@ ${buildPrefixQuery(terms)}::tsquery`;
-  const columns = sql`
-    id, source, search_head as head, search_details as details, search_brand as brand,
-    kcal, prominence, user_count as "userCount", contributed_by is not distinct from ${userId} as "isOwn"
-  `;
-  // The order of the ordinality needs no sort, which lets the limit end the loop over the tiers.
-  const { rows } = await db.execute<Candidate>(sql`
-    select source_matches.* from unnest(${sources}) as sources(food_source)
-    cross join lateral (
-      select tier_matches.*
-      from generate_series(0, ${MAX_SEARCH_TIER}::integer) with ordinality as tiers(tier, tier_number)
-      cross join lateral (
-        select ${columns} from foods
-        where source = food_source and search_tier = tier and ${isMatch} and owner_id is null
-        order by length(name), id limit ${CANDIDATE_COUNT_PER_SOURCE}
-      ) as tier_matches
-      order by tier_number limit ${CANDIDATE_COUNT_PER_SOURCE}
-    ) as source_matches
-    union (
-      select ${columns} from foods
-      where contributed_by = ${userId} and source = any(${sources}) and ${isMatch}
+  function selectMatches(condition: SQL): SQL {
+    return sql`
+      select id, source, search_head as head, search_details as details, search_brand as brand,
+        kcal, prominence, user_count as "userCount", contributed_by is not distinct from ${userId} as "isOwn"
+      from foods where ${condition}
       order by length(name), id limit ${CANDIDATE_COUNT_PER_SOURCE}
-    )
-  `);
+    `;
+  }
+
+  const sources = source ? [source] : foodSourceEnum.enumValues;
+  const queriesBySource = sources.map((foodSource) => buildTierQueries(terms, foodSource));
+  // The order of the ordinality needs no sort, which lets the limit end the loop over the tiers.
+  const sharedMatches = queriesBySource.map(
+    (tierQueries) => sql`(
+      select matches.* from unnest(${sql.param(tierQueries)}::tsquery[]) with ordinality as tiers(query, tier_number)
+      cross join lateral (${selectMatches(sql`search_vector @@ query and owner_id is null`)}) as matches
+      order by tier_number limit ${CANDIDATE_COUNT_PER_SOURCE}
+    )`,
+  );
+  const ownMatches = selectMatches(
+    sql`contributed_by = ${userId} and search_vector @@ any(${sql.param(queriesBySource.flat())}::tsquery[])`,
+  );
+  const { rows } = await db.execute<Candidate>(
+    sql.join([...sharedMatches, sql`(${ownMatches})`], sql` union `),
+  );
   return rows;
 }

@@ -114,6 +114,18 @@ describe("among packaged products", () => {
     expect((await searchNames("turky brest"))[0]).toMatch(/^Turkey breast/);
   });
 
+  test("shows the plain food although a misspelled product matches", async () => {
+    await importProducts(["Chiken nuggets"]);
+
+    expect((await searchNames("chiken"))[0]).toMatch(/^Chicken, /);
+  });
+
+  test("does not correct a rare word to a frequent one that differs in two letters", async () => {
+    await importProducts(["Quark"]);
+
+    expect(await searchNames("quark")).toEqual(["Quark"]);
+  });
+
   test("lists foods with the same name, brand and kcal once", async () => {
     await createFood(user, { name: "Halloumi", barcode: generateBarcode() });
     await createFood(user, { name: "Halloumi", barcode: generateBarcode() });

@@ -1,16 +1,37 @@
 import type { Queryable } from "../../db/connection.ts";
 import { foodWords } from "../../db/schema/foods.ts";
-import { createSearchPage, type SearchPage } from "../search/paging.ts";
+import { createSearchPage, SEARCH_PAGE_SIZE, type SearchPage } from "../search/paging.ts";
 import type { WordAlternatives } from "../search/tsQuery.ts";
-import { findCorrections } from "../search/typos.ts";
+import { type CorrectionLimits, findCorrections } from "../search/typos.ts";
 import { getWordForms, splitSearchWords } from "../search/words.ts";
 import { findCandidates } from "./candidates.ts";
 import { listFoodsByIds } from "./queries.ts";
-import { rankCandidates } from "./ranking.ts";
+import { type Candidate, type QueryTerm, rankCandidates } from "./ranking.ts";
 import type { Food, FoodSource } from "./schemas.ts";
 
-/** Product names hold typos too, so a listed word is corrected to one that is this much more frequent. */
-const LISTED_WORD_FREQUENCY_RATIO = 10;
+const LIMITS_WITHOUT_MATCHES: CorrectionLimits = { minFrequencyRatio: 10 };
+const LIMITS_WITH_MATCHES: CorrectionLimits = { minFrequencyRatio: 50, minRowCount: 50, maxEditDistance: 1 };
+
+function buildTerms(words: string[], corrections?: WordAlternatives): QueryTerm[] {
+  return words.map((word) => ({
+    prefix: word,
+    spellings: [word, ...(corrections?.get(word) ?? [])].map(getWordForms),
+  }));
+}
+
+/** Product names hold typos too, so a few products named "chiken" do not prove that spelling. */
+async function findTypos(db: Queryable, words: string[], matches: Candidate[]): Promise<WordAlternatives> {
+  if (matches.length === 0) {
+    return findCorrections(db, foodWords, words, LIMITS_WITHOUT_MATCHES);
+  }
+  if (matches.length >= SEARCH_PAGE_SIZE || matches.some(({ source }) => source === "common")) {
+    return new Map();
+  }
+  // A word that matched only as a prefix is unfinished, not misspelled.
+  const nameWords = new Set(matches.flatMap(({ head, details }) => `${head} ${details}`.split(" ")));
+  const wholeWords = words.filter((word) => nameWords.has(word));
+  return findCorrections(db, foodWords, wholeWords, LIMITS_WITH_MATCHES);
+}
 
 export async function searchFoods(
   db: Queryable,
@@ -21,22 +42,11 @@ export async function searchFoods(
   if (words.length === 0) {
     return { items: [], nextPage: null };
   }
-
-  async function findRankedIds(corrections?: WordAlternatives): Promise<string[]> {
-    const terms = words.map((word) => ({
-      prefix: word,
-      spellings: [word, ...(corrections?.get(word) ?? [])].map(getWordForms),
-    }));
-    return rankCandidates(await findCandidates(db, userId, terms, source), terms);
-  }
-
-  let foodIds = await findRankedIds();
-  if (foodIds.length === 0) {
-    const corrections = await findCorrections(db, foodWords, words, LISTED_WORD_FREQUENCY_RATIO);
-    if (corrections.size > 0) {
-      foodIds = await findRankedIds(corrections);
-    }
-  }
-  const { items: pageIds, nextPage } = createSearchPage(foodIds, page);
+  const matches = await findCandidates(db, userId, buildTerms(words), source);
+  const corrections = await findTypos(db, words, matches);
+  const terms = buildTerms(words, corrections);
+  const correctedMatches = corrections.size > 0 ? await findCandidates(db, userId, terms, source) : [];
+  const rankedIds = rankCandidates([...matches, ...correctedMatches], terms);
+  const { items: pageIds, nextPage } = createSearchPage(rankedIds, page);
   return { items: await listFoodsByIds(db, userId, pageIds), nextPage };
 }

@@ -7,6 +7,14 @@ const MAX_CORRECTION_COUNT = 3;
 /** A number has no typo to correct: 17.1 and 17.2 are different things. */
 const CORRECTABLE_WORD_PATTERN = /^\p{L}{3,40}$/u;
 
+export interface CorrectionLimits {
+  /** A listed word is corrected too, to words that are over this many times as frequent. */
+  minFrequencyRatio?: number;
+  /** The row count that the correction of an unlisted word needs. */
+  minRowCount?: number;
+  maxEditDistance?: number;
+}
+
 /** Returns `word` with each pair of adjacent letters swapped. Levenshtein counts that one typo as two edits. */
 function getTranspositions(word: string): string[] {
   return Array.from(
@@ -20,8 +28,9 @@ async function findSimilarWords(
   wordTable: SQLWrapper,
   word: string,
   rowCountToExceed: number,
+  editDistanceLimit: number,
 ): Promise<string[]> {
-  const maxEditDistance = word.length > 3 ? 2 : 1;
+  const maxEditDistance = Math.min(word.length > 3 ? 2 : 1, editDistanceLimit);
   const isTransposition = sql`word in ${getTranspositions(word)}`;
   // One wrong letter leaves a short word few common trigrams, so words with the same initial are candidates too.
   const { rows } = await db.execute<{ word: string }>(sql`
@@ -53,23 +62,24 @@ async function getRowCounts(
 
 /**
  * Returns the likeliest corrections, best first, for each of `words` that `wordTable` does not list.
- * A listed word is corrected only to words that are over `minFrequencyRatio` times as frequent.
  * `wordTable` is a table or view with the columns `word` (with a `gin_trgm_ops` index) and `row_count`.
  */
 export async function findCorrections(
   db: Queryable,
   wordTable: SQLWrapper,
   words: string[],
-  minFrequencyRatio = Infinity,
+  { minFrequencyRatio = Infinity, minRowCount = 1, maxEditDistance = 2 }: CorrectionLimits = {},
 ): Promise<WordAlternatives> {
   const correctableWords = words.filter((word) => CORRECTABLE_WORD_PATTERN.test(word));
   const rowCounts = await getRowCounts(db, wordTable, correctableWords);
   const corrections: WordAlternatives = new Map();
   for (const word of new Set(correctableWords)) {
     const rowCount = rowCounts.get(word);
-    const rowCountToExceed = rowCount === undefined ? 0 : rowCount * minFrequencyRatio;
+    const rowCountToExceed = rowCount === undefined ? minRowCount - 1 : rowCount * minFrequencyRatio;
     const similarWords =
-      rowCountToExceed === Infinity ? [] : await findSimilarWords(db, wordTable, word, rowCountToExceed);
+      rowCountToExceed === Infinity
+        ? []
+        : await findSimilarWords(db, wordTable, word, rowCountToExceed, maxEditDistance);
     if (similarWords.length > 0) {
       corrections.set(word, similarWords);
     }
