@@ -19,17 +19,18 @@ export interface JobContext {
 
 export type Job = (context: JobContext) => Promise<unknown>;
 
-export function formatCsvLine(values: Row[string][]): string {
-  const cells = values.map((value) =>
-    typeof value === "string" ? `"${value.replaceAll('"', '""')}"` : value,
-  );
-  return `${cells.join(",")}\n`;
+/** An empty cell without quotes is null. */
+function formatCell(value: Row[string]): string {
+  if (typeof value !== "string") {
+    return String(value ?? "");
+  }
+  return `"${value.includes('"') ? value.replaceAll('"', '""') : value}"`;
 }
 
 export function* formatCsv(rows: Row[]): Generator<string> {
   let buffer = "";
   for (const row of rows) {
-    buffer += formatCsvLine(Object.values(row));
+    buffer += `${Object.values(row).map(formatCell).join(",")}\n`;
     if (buffer.length > COPY_BUFFER_LENGTH) {
       yield buffer;
       buffer = "";

@@ -1,4 +1,3 @@
-import path from "node:path";
 import { z } from "zod";
 import {
   type ImportFormat,
@@ -6,19 +5,11 @@ import {
   type ImportReport,
   READERS_BY_FORMAT,
 } from "../modules/food-import/importFoods.ts";
-import { runDatabaseCommand } from "./runCommand.ts";
+import { createProgressPrinter } from "./progress.ts";
+import { resolveArgumentPath, runDatabaseCommand } from "./runCommand.ts";
 
 const FORMATS = Object.keys(READERS_BY_FORMAT) as ImportFormat[];
 const argumentsSchema = z.tuple([z.enum(FORMATS), z.string()]);
-
-let lastProgressMessage = "";
-
-function printProgress(message: string): void {
-  if (message !== lastProgressMessage) {
-    console.error(message);
-  }
-  lastProgressMessage = message;
-}
 
 function printCounts(title: string, counts: ImportReport[keyof ImportReport]): number {
   const entries = Object.entries<number>(counts).sort(([, left], [, right]) => right - left);
@@ -36,9 +27,8 @@ await runDatabaseCommand(async (db) => {
     throw new Error(`Usage: import:foods -- <${FORMATS.join(" | ")}> <path>`);
   }
   const [format, inputPath] = commandArguments;
-  // npm runs scripts in the package's directory, and INIT_CWD is the directory in which the command was typed.
-  const absolutePath = path.resolve(process.env.INIT_CWD ?? "", inputPath);
-  const report = await importFoods(db, format, absolutePath, printProgress);
+  const absolutePath = resolveArgumentPath(inputPath);
+  const report = await importFoods(db, format, absolutePath, createProgressPrinter());
   const importedCount = printCounts("Imported", report.importedCounts);
   printCounts("Skipped", report.skippedCounts);
   if (importedCount === 0) {

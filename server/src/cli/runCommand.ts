@@ -1,3 +1,4 @@
+import path from "node:path";
 import { DrizzleQueryError } from "drizzle-orm";
 import { pino } from "pino";
 import { databaseConfigSchema, parseConfig } from "../config.ts";
@@ -12,6 +13,11 @@ export function getErrorMessage(error: unknown): string {
     return error.errors.map(getErrorMessage).join(", ");
   }
   return error instanceof Error ? error.message : String(error);
+}
+
+/** npm runs scripts in the package's directory, and INIT_CWD is the directory in which the command was typed. */
+export function resolveArgumentPath(argument: string): string {
+  return path.resolve(process.env.INIT_CWD ?? "", argument);
 }
 
 /** Runs an entry point, and reports a failure as one line with exit code 1. */

@@ -35,12 +35,12 @@ export function getTablePath(directory: string, fileName: string): string {
   const filePath = path.join(directory, fileName);
   const existingPath = [filePath, `${filePath}.gz`].find((candidate) => existsSync(candidate));
   if (existingPath === undefined) {
-    throw new Error(`${directory} has no file ${fileName}. Pass the directory of the unzipped download.`);
+    throw new Error(`${directory} has no file ${fileName}. Pass the directory that holds the unzipped files.`);
   }
   return existingPath;
 }
 
-async function* readRecords(
+export async function* readRecords(
   filePath: string,
   parserOptions: Options | undefined,
   reportProgress: ImportContext["reportProgress"],

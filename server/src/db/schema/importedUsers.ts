@@ -1,0 +1,14 @@
+import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { users } from "./auth.ts";
+
+/** The account of each athlete of a community import. */
+export const importedUsers = pgTable(
+  "imported_users",
+  {
+    /** The `id` in athletes.csv. */
+    sourceId: text().primaryKey(),
+    /** Null after the account's deletion, so that no later import restores it. */
+    userId: uuid().references(() => users.id, { onDelete: "set null" }),
+  },
+  (table) => [index("imported_users_user_index").on(table.userId)],
+);
