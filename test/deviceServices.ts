@@ -13,6 +13,7 @@ export function buildDeviceServices(overrides: Partial<DeviceServices> = {}): De
     })),
     requestConfirmation: jest.fn(async () => true),
     setNativeAppearance: jest.fn(),
+    shareText: jest.fn(async () => undefined),
     DatePicker: PhoneDatePicker,
     ...overrides,
   };

@@ -21,5 +21,6 @@ export const browserDeviceServices: DeviceServices = {
   setNativeAppearance(appearance) {
     document.documentElement.style.colorScheme = appearance === "system" ? "light dark" : appearance;
   },
+  shareText: (text) => Promise.resolve(void window.prompt("Share", text)),
   DatePicker: BrowserDatePicker,
 };

@@ -7,3 +7,7 @@ export function playSuccessHaptic(): void {
 export function playErrorHaptic(): void {
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
 }
+
+export function playImpactHaptic(): void {
+  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
+}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SyncAnnouncer } from "@/features/leaderboard/components/SyncAnnouncer";
 import { useQueue, useQueueState } from "@/services/sync/useQueue";
 import { Toast } from "@/shared/components/Toast";
 import { spacing } from "@/shared/theme/tokens";
@@ -12,7 +13,7 @@ const TOAST_TIMEOUT_MS = 4000;
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 88;
 
-/** Shows the current toast, and Undo for as long as the queue holds a delete back. */
+/** Shows what synced results changed, the current toast, and Undo for as long as the queue holds a delete back. */
 export function ToastHost(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -30,6 +31,7 @@ export function ToastHost(): ReactElement {
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.host, { bottom }]}>
       <View style={styles.toasts}>
+        <SyncAnnouncer />
         {toast && <Toast key={toast.message} {...toast} />}
         {undoableItem && (
           <Toast

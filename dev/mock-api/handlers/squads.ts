@@ -76,7 +76,8 @@ export const squadHandlers: Handlers = {
   },
   joinSquad(request) {
     const { store, userId, body } = request;
-    const squad = requireSquad(store.squads.find(({ inviteCode }) => inviteCode === body.inviteCode));
+    const typedCode = body.inviteCode.replace(/\W/g, "").toUpperCase();
+    const squad = requireSquad(store.squads.find(({ inviteCode }) => inviteCode === typedCode));
     if (!listJoinedSquads(request).includes(squad)) {
       squad.members.push(createMember(request));
     }

@@ -23,6 +23,7 @@ export const common = {
   today: "Today",
   undo: "Undo",
   yesterday: "Yesterday",
+  you: "You",
 };
 
 export const validation = {

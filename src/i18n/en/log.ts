@@ -3,6 +3,9 @@ export const log = {
   emptyAction: "Find a workout",
   emptyTitle: "No results yet. Log your first workout.",
   emptyMessage: "Pick a benchmark like Fran or Cindy, or create today's workout.",
+  missingDomains_one: "Log a benchmark in {{count}} more domain to unlock your level",
+  missingDomains_other: "Log benchmarks in {{count}} more domains to unlock your level",
+  openProfile: "Opens your strengths and weaknesses",
   trainingDays_one: "{{count}} day this week",
   trainingDays_other: "{{count}} days this week",
 };

@@ -17,28 +17,39 @@ import {
 } from "./generated";
 import { STORED_QUERY } from "./queryClient";
 import { readBody } from "./readBody";
+import { readMemberBody } from "./squads";
 
 export type LeaderboardFilter = NonNullable<GetDistributionData["query"]>;
 
+/** Fetches nothing while `filter` is undefined. */
 export function useLeaderboard(
   workoutId: string,
-  filter: LeaderboardFilter,
+  filter: LeaderboardFilter | undefined,
 ): UseInfiniteQueryResult<InfiniteData<Leaderboard>> {
   return useInfiniteQuery({
     queryKey: ["leaderboard", filter, "pages", workoutId],
-    queryFn: ({ pageParam, signal }) =>
-      readBody(getLeaderboard({ path: { workoutId }, query: { ...filter, cursor: pageParam }, signal })),
+    queryFn: ({ client, pageParam, signal }) =>
+      readMemberBody(
+        getLeaderboard({ path: { workoutId }, query: { ...filter, cursor: pageParam }, signal }),
+        client,
+        filter?.squadId,
+      ),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
+    enabled: filter !== undefined,
   });
 }
 
-export function useDistribution(workoutId: string, filter: LeaderboardFilter): UseQueryResult<Distribution> {
+export function useDistribution(
+  workoutId: string,
+  filter: LeaderboardFilter | undefined,
+): UseQueryResult<Distribution> {
   return useQuery({
     queryKey: ["leaderboard", filter, "distribution", workoutId],
     queryFn: ({ signal }) => readBody(getDistribution({ path: { workoutId }, query: filter, signal })),
     placeholderData: keepPreviousData,
+    enabled: filter !== undefined,
   });
 }
 

@@ -40,6 +40,21 @@ export function evictSquad(queryClient: QueryClient, squadId: string): void {
   queryClient.setQueryData(squadsQuery.queryKey, (squads) => squads?.filter(({ id }) => id !== squadId));
 }
 
+/** Unwraps a response that only members get. A 404 refetches the user's membership, which may have ended. */
+export function readMemberBody<Body>(
+  request: Promise<{ data: Body }>,
+  queryClient: QueryClient,
+  squadId: string | undefined,
+): Promise<Body> {
+  return readBody(request).catch((error: unknown) => {
+    if (squadId !== undefined && isNotFoundError(error)) {
+      void queryClient.invalidateQueries({ queryKey: squadsQuery.queryKey });
+      void queryClient.invalidateQueries({ queryKey: getSquadKey(squadId) });
+    }
+    throw error;
+  });
+}
+
 export function useSquads(): UseQueryResult<SquadSummary[]> {
   return useQuery(squadsQuery);
 }
@@ -63,8 +78,12 @@ export function useSquad(squadId: string): UseQueryResult<Squad | null> {
 export function useSquadFeed(squadId: string): UseInfiniteQueryResult<InfiniteData<ListSquadFeedResponse>> {
   return useInfiniteQuery({
     queryKey: getFeedKey(squadId),
-    queryFn: ({ pageParam, signal }) =>
-      readBody(listSquadFeed({ path: { id: squadId }, query: { cursor: pageParam }, signal })),
+    queryFn: ({ client, pageParam, signal }) =>
+      readMemberBody(
+        listSquadFeed({ path: { id: squadId }, query: { cursor: pageParam }, signal }),
+        client,
+        squadId,
+      ),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });

@@ -33,6 +33,8 @@ export interface DeviceServices {
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   /** Colors what the system draws, such as dialogs, pickers and keyboards. */
   setNativeAppearance: (appearance: Appearance) => void;
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

@@ -1,9 +1,12 @@
+import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/shared/components/Card";
+import { Icon } from "@/shared/components/Icon";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
+import { Touchable } from "@/shared/components/Touchable";
 import { radius } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
 import { FitnessLevelRing } from "@/shared/training/FitnessLevelRing";
@@ -11,50 +14,68 @@ import { formatDate, getWeekDates } from "@/utils/dates";
 
 interface LogSummaryCardProps {
   fitnessLevel: number | null;
+  /** How many more scored domains a fitness level needs. */
+  missingDomainCount: number;
   trainingDates: Set<string>;
   today: string;
 }
 
-export function LogSummaryCard({ fitnessLevel, trainingDates, today }: LogSummaryCardProps): ReactElement {
+export function LogSummaryCard({
+  fitnessLevel,
+  missingDomainCount,
+  trainingDates,
+  today,
+}: LogSummaryCardProps): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const styles = useStyles();
   const weekDates = getWeekDates(today);
   const trainingDayCount = weekDates.filter((date) => trainingDates.has(date)).length;
 
   return (
-    <Card>
-      <Row gap="lg">
-        <FitnessLevelRing fitnessLevel={fitnessLevel} />
-        <Column isFlexible gap="sm">
-          <Row isWrapping justify="space-between" align="baseline">
-            <Text variant="label">{t("training.fitnessLevel")}</Text>
-            <Text variant="caption" color="onSurfaceVariant">
-              {t("log.trainingDays", { count: trainingDayCount })}
-            </Text>
-          </Row>
-          <Row aria-hidden gap="xs">
-            {weekDates.map((date) => (
-              <View
-                key={date}
-                style={[
-                  styles.day,
-                  date === today && styles.today,
-                  trainingDates.has(date) && styles.trainingDay,
-                ]}
-              >
-                <Text
-                  variant="tag"
-                  color={trainingDates.has(date) ? "onPrimary" : "onSurfaceVariant"}
-                  maxFontSizeMultiplier={1.2}
+    <Touchable accessibilityHint={t("log.openProfile")} onPress={() => router.navigate("/profile")}>
+      <Card>
+        <Row gap="lg">
+          <FitnessLevelRing fitnessLevel={fitnessLevel} />
+          <Column isFlexible gap="sm">
+            <Row isWrapping justify="space-between" align="baseline">
+              <Text variant="label">{t("training.fitnessLevel")}</Text>
+              <Text variant="caption" color="onSurfaceVariant">
+                {t("log.trainingDays", { count: trainingDayCount })}
+              </Text>
+            </Row>
+            <Row aria-hidden gap="xs">
+              {weekDates.map((date) => (
+                <View
+                  key={date}
+                  style={[
+                    styles.day,
+                    date === today && styles.today,
+                    trainingDates.has(date) && styles.trainingDay,
+                  ]}
                 >
-                  {formatDate(date, "weekdayInitial")}
-                </Text>
-              </View>
-            ))}
+                  <Text
+                    variant="tag"
+                    color={trainingDates.has(date) ? "onPrimary" : "onSurfaceVariant"}
+                    maxFontSizeMultiplier={1.2}
+                  >
+                    {formatDate(date, "weekdayInitial")}
+                  </Text>
+                </View>
+              ))}
+            </Row>
+          </Column>
+        </Row>
+        {missingDomainCount > 0 && (
+          <Row gap="sm">
+            <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
+              {t("log.missingDomains", { count: missingDomainCount })}
+            </Text>
+            <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />
           </Row>
-        </Column>
-      </Row>
-    </Card>
+        )}
+      </Card>
+    </Touchable>
   );
 }
 
@@ -67,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.tag,
     backgroundColor: colors.surfaceVariant,
   },
+  hint: { flex: 1 },
   today: { borderWidth: 1, borderColor: colors.primary },
   trainingDay: { backgroundColor: colors.primary },
 }));

@@ -37,6 +37,7 @@ export function LogScreen(): ReactElement {
         header={
           <LogSummaryCard
             fitnessLevel={(fitness.data ?? profile).fitnessLevel}
+            missingDomainCount={fitness.data?.missingDomainCount ?? 0}
             trainingDates={new Set(days.map((day) => day.key))}
             today={today}
           />

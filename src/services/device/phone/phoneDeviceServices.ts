@@ -4,6 +4,7 @@ import { runAuthorizationCodeFlow } from "../authorizationCode";
 import type { DeviceServices } from "../DeviceServices";
 import { PhoneDatePicker } from "./PhoneDatePicker";
 import { setNativeAppearance } from "./setNativeAppearance";
+import { shareText } from "./shareText";
 import { showConfirmationAlert } from "./showConfirmationAlert";
 
 export const phoneDeviceServices: DeviceServices = {
@@ -19,5 +20,6 @@ export const phoneDeviceServices: DeviceServices = {
   requestAuthorizationCode: () => runAuthorizationCodeFlow(appConfig.oidcIssuer, appConfig.oidcClientId),
   requestConfirmation: showConfirmationAlert,
   setNativeAppearance,
+  shareText,
   DatePicker: PhoneDatePicker,
 };

@@ -1,0 +1,1 @@
+export { SquadDetailScreen as default } from "@/features/squads/screens/SquadDetailScreen";

@@ -1,0 +1,1 @@
+export { RenameSquadScreen as default } from "@/features/squads/screens/RenameSquadScreen";

@@ -1,0 +1,1 @@
+export { TransferSquadScreen as default } from "@/features/squads/screens/TransferSquadScreen";

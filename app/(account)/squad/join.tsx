@@ -1,0 +1,1 @@
+export { JoinSquadScreen as default } from "@/features/squads/screens/JoinSquadScreen";

@@ -1,0 +1,1 @@
+export { NewSquadScreen as default } from "@/features/squads/screens/NewSquadScreen";

@@ -1,0 +1,64 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+import type { CurrentUserRow, Workout } from "@/services/api/generated";
+import { Button } from "@/shared/components/Button";
+import { Footer } from "@/shared/components/Footer";
+import { ListRow } from "@/shared/components/ListRow";
+import { Text } from "@/shared/components/Text";
+import { radius } from "@/shared/theme/tokens";
+import { createThemedStyles } from "@/shared/theme/useTheme";
+import { ScoreFigure } from "@/shared/training/ScoreFigure";
+import { formatNumber } from "@/utils/numbers";
+import { describeRow } from "../helpers/describeRow";
+
+interface CurrentUserFooterProps {
+  row: CurrentUserRow | null;
+  workout: Workout;
+  today: string;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Pins the user's own row below the list, or the button that would add it. */
+export function CurrentUserFooter({ row, workout, today, style }: CurrentUserFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const styles = useStyles();
+  return (
+    <Footer role="region" aria-label={t("leaderboard.currentUser.label")}>
+      {row ? (
+        <View style={[styles.row, style]}>
+          <ListRow
+            title={t("common.you")}
+            subtitle={
+              row.rank === null ? t("leaderboard.currentUser.outsideFilter") : describeRow(row, today)
+            }
+            leading={
+              row.rank !== null && (
+                <Text variant="score" color="accent">
+                  {t("leaderboard.rank", { rank: formatNumber(row.rank) })}
+                </Text>
+              )
+            }
+            trailing={<ScoreFigure score={row} workout={workout} color="accent" />}
+          />
+        </View>
+      ) : (
+        <>
+          <Text variant="caption" color="onSurfaceVariant" isCentered>
+            {t("leaderboard.currentUser.noResult")}
+          </Text>
+          <Button
+            label={t("training.logResult")}
+            onPress={() => router.push({ pathname: "/result/new", params: { workoutId: workout.id } })}
+          />
+        </>
+      )}
+    </Footer>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { borderRadius: radius.card, backgroundColor: colors.accentContainer },
+}));

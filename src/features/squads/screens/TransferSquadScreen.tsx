@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Squad, SquadMember } from "@/services/api/generated";
+import { EmptyState } from "@/shared/components/EmptyState";
+import type { ListQuery } from "@/shared/components/ListStatus";
+import { Screen } from "@/shared/components/Screen";
+import { SectionList } from "@/shared/components/SectionList";
+import { useGoBack } from "@/shared/hooks/useGoBack";
+import { MemberRow } from "../components/MemberRow";
+import { SquadLoader } from "../components/SquadLoader";
+import { useMemberActions } from "../hooks/useMemberActions";
+
+function OwnerPicker({ squad, query }: { squad: Squad; query: ListQuery }): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { transferOwnership } = useMemberActions(squad);
+  const candidates = squad.members.filter(({ role }) => role === "member");
+
+  async function selectOwner(member: SquadMember): Promise<void> {
+    if (await transferOwnership(member)) {
+      goBack();
+    }
+  }
+
+  return (
+    <Screen title={t("squads.transfer.screenTitle")} subtitle={squad.name} navigation="close">
+      <SectionList
+        query={query}
+        sections={[{ key: "members", header: { title: t("squads.transfer.heading") }, items: candidates }]}
+        getItemKey={(member) => member.userId}
+        renderItem={(member) => <MemberRow member={member} onPress={() => void selectOwner(member)} />}
+        emptyState={<EmptyState icon="people-outline" title={t("squads.transfer.empty")} />}
+      />
+    </Screen>
+  );
+}
+
+export function TransferSquadScreen(): ReactElement {
+  return <SquadLoader>{(squad, query) => <OwnerPicker squad={squad} query={query} />}</SquadLoader>;
+}
