@@ -26,7 +26,7 @@ test("world and squad leaderboards", async ({ page }) => {
   await waitForChart(page);
   await captureScreen(page, "leaderboard");
 
-  await pressButton(page, "Rx only");
+  await page.getByRole("checkbox", { name: "Rx only" }).click();
   await expect(getText(page, "Scaled")).toHaveCount(0);
   await captureScreen(page, "leaderboard-rx");
 
@@ -99,7 +99,7 @@ test("loading and offline leaderboard", async ({ page }) => {
   const user = await createUser();
   const failRequests = await holdRequests(page, "/leaderboard/**");
   await openApp(page, user, `/leaderboard/${(await getBenchmark(user, "Fran")).id}`);
-  await expect(getButton(page, "Rx only")).toBeVisible();
+  await expect(getText(page, "Rx only")).toBeVisible();
   await captureScreen(page, "leaderboard-loading");
 
   failRequests();

@@ -48,7 +48,7 @@ export const leaderboard = {
   },
   noSquad: {
     action: "Create or join a squad",
-    message: "A squad gives every workout a leaderboard of just the people you train with.",
+    message: "With a squad, every workout has a leaderboard of your own crew.",
     title: "See how you rank among friends",
   },
   pool: {

@@ -19,13 +19,13 @@ export const squads = {
   feed: {
     emptyMessage: "Results on public workouts show up here for the whole squad.",
     emptyMessageAlone:
-      "Share the invite code with the people you train with, and give them a score to chase.",
+      "Share the invite code with your crew, and give them a score to chase.",
     emptyTitle: "No results in the last 30 days",
     rank: "{{rank}} in squad",
     title: "Feed",
   },
   intro: {
-    feed: { title: "One shared feed", message: "Everyone's results and PRs from the last 30 days" },
+    feed: { title: "One shared feed", message: "Results and PRs from the last 30 days" },
     heading: "What a squad gets",
     leaderboards: { title: "Your own leaderboards", message: "Squad rankings on every public workout" },
     message: "Start a squad for your class, gym or friends, or join one with its invite code.",

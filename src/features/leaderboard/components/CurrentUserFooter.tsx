@@ -13,6 +13,8 @@ import { ScoreFigure } from "@/shared/training/ScoreFigure";
 import { formatNumber } from "@/utils/numbers";
 import { describeRow } from "../helpers/describeRow";
 
+const MIN_LONG_RANK = 1000;
+
 interface CurrentUserFooterProps {
   row: CurrentUserRow | null;
   workout: Workout;
@@ -36,7 +38,7 @@ export function CurrentUserFooter({ row, workout, today, style }: CurrentUserFoo
             }
             leading={
               row.rank !== null && (
-                <Text variant="score" color="accent">
+                <Text variant={row.rank < MIN_LONG_RANK ? "score" : "scoreSmall"} color="accent">
                   {t("leaderboard.rank", { rank: formatNumber(row.rank) })}
                 </Text>
               )

@@ -27,17 +27,18 @@ function DistributionChart({ query, workout }: ChartProps): ReactElement {
   const { t } = useTranslation();
   const { units } = useProfile();
   const formatScore = (score: Score): string => formatScoreText(score, workout, units);
-  if (query.data) {
+  const distribution = query.data;
+  if (distribution) {
     return (
       <Row
         accessible
         role="img"
-        aria-label={describeDistribution(query.data, formatScore)}
+        aria-label={describeDistribution(distribution, formatScore)}
         gap="md"
         align="flex-start"
       >
-        {buildDivisions(query.data, formatScore).map((division) => (
-          <DivisionChart key={division.key} division={division} />
+        {buildDivisions(distribution, formatScore).map((division) => (
+          <DivisionChart key={division.key} division={division} totalBarCount={distribution.buckets.length} />
         ))}
       </Row>
     );

@@ -13,6 +13,8 @@ const MAX_BAR_HEIGHT = 68;
 /** Keeps a bucket with a few users visible beside one with thousands. */
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_WIDTH = 56;
+/** Shared among all bars, so that a division stretched to fit its label gets no wider bars than the other. */
+const MAX_TOTAL_BAR_WIDTH = 280;
 const BAR_GAP = 3;
 const BAR_RADIUS = 3;
 const MARKER_WIDTH = 40;
@@ -31,14 +33,24 @@ function getBarHeight({ height }: Bar): number {
   return height === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, height * MAX_BAR_HEIGHT);
 }
 
+interface DivisionChartProps {
+  division: Division;
+  /** Of all divisions. */
+  totalBarCount: number;
+}
+
 /** One division's histogram. Its share of the parent row's width follows its number of bars. */
-export function DivisionChart({ division: { bars, axisLabels } }: { division: Division }): ReactElement {
+export function DivisionChart({
+  division: { bars, axisLabels },
+  totalBarCount,
+}: DivisionChartProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const slotWidth = width / bars.length;
-  const barWidth = Math.min(slotWidth - BAR_GAP, MAX_BAR_WIDTH);
+  const barWidth = Math.min(slotWidth - BAR_GAP, MAX_BAR_WIDTH, MAX_TOTAL_BAR_WIDTH / totalBarCount);
+  const barSpacing = slotWidth - barWidth;
   const currentUserBar = bars.find(({ kind }) => kind === "currentUser");
 
   return (
@@ -54,8 +66,9 @@ export function DivisionChart({ division: { bars, axisLabels } }: { division: Di
             height={CHART_HEIGHT}
             maxValue={CHART_HEIGHT}
             barWidth={barWidth}
-            spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
+            spacing={barSpacing}
+            // The library applies `initialSpacing` twice, which makes half a gap.
+            initialSpacing={barSpacing / 4}
             endSpacing={0}
             barBorderTopLeftRadius={BAR_RADIUS}
             barBorderTopRightRadius={BAR_RADIUS}
@@ -88,7 +101,7 @@ export function DivisionChart({ division: { bars, axisLabels } }: { division: Di
         )}
       </View>
       <Row
-        justify={bars.length <= 2 || axisLabels.length === 1 ? "space-around" : "space-between"}
+        justify={axisLabels.length === 1 || bars.length === 2 ? "space-around" : "space-between"}
         style={styles.axis}
       >
         {axisLabels.map((label) => (

@@ -51,7 +51,7 @@ export function RankingRow({ row, workout, today, isCurrentUser }: RankingRowPro
         leading={
           <Row gap="md">
             <Rank rank={row.rank} isCurrentUser={isCurrentUser} />
-            {!isNarrow && <Avatar name={row.displayName} isCurrentUser={isCurrentUser} />}
+            {!isNarrow && <Avatar name={row.displayName} />}
           </Row>
         }
         trailing={

@@ -29,6 +29,16 @@ function getBarKind(index: number, currentUserIndex: number | null): Bar["kind"]
   return index === currentUserIndex ? "currentUser" : "better";
 }
 
+function describeBucket(
+  { rx, worstScore, bestScore }: DistributionBucket,
+  formatScore: ScoreFormatter,
+): string {
+  const worst = formatScore(worstScore);
+  const best = formatScore(bestScore);
+  const range = worst === best ? best : t("leaderboard.distribution.range", { worst, best });
+  return `${range} ${t(rx ? "training.rx" : "training.scaled")}`;
+}
+
 function getAxisLabels(
   buckets: DistributionBucket[],
   allBuckets: DistributionBucket[],
@@ -43,6 +53,9 @@ function getAxisLabels(
   const name = t(firstBucket.rx ? "training.rx" : "training.scaled");
   if (buckets.length / allBuckets.length < MIN_SHARE_FOR_SCORE_LABELS) {
     return [name];
+  }
+  if (buckets.length === 1) {
+    return [describeBucket(firstBucket, formatScore)];
   }
   const middleScoreLabels =
     buckets.length >= MIN_BUCKET_COUNT_FOR_MIDDLE_LABEL ? [formatScore(middleBucket.worstScore)] : [];
@@ -65,16 +78,6 @@ export function buildDivisions(
     })),
     axisLabels: getAxisLabels(items, buckets, formatScore),
   }));
-}
-
-function describeBucket(
-  { rx, worstScore, bestScore }: DistributionBucket,
-  formatScore: ScoreFormatter,
-): string {
-  const worst = formatScore(worstScore);
-  const best = formatScore(bestScore);
-  const range = worst === best ? best : t("leaderboard.distribution.range", { worst, best });
-  return `${range} ${t(rx ? "training.rx" : "training.scaled")}`;
 }
 
 /** The chart's spoken summary. */

@@ -17,6 +17,20 @@ test("shows a dash while there is no fitness level", async () => {
   expect(await screen.findByLabelText("No fitness level yet")).toHaveTextContent("—");
 });
 
+test("says what would unlock a missing fitness level", async () => {
+  await renderApp();
+
+  expect(await screen.findByText("Log benchmarks in 3 more domains to unlock your level")).toBeVisible();
+});
+
+test("opens Profile from the summary card", async () => {
+  await renderApp();
+
+  await pressButton("Fitness level");
+
+  expect(await screen.findByRole("heading", { name: "Profile" })).toBeVisible();
+});
+
 test("groups results under their day, newest first", async () => {
   const workout = buildWorkout();
   mockApi.store.results.create(
