@@ -16,7 +16,7 @@ import {
 } from "./support/app";
 import { addMeasure, getChart, getStoredMeasures } from "./support/body";
 import { addResult, getBenchmark } from "./support/training";
-import { createUser } from "./support/users";
+import { createUser, signInThroughApi } from "./support/users";
 
 test("check 12: a body fat of 85% is a validation error, and nothing is saved", async ({ page }) => {
   const user = await createUser();
@@ -27,7 +27,7 @@ test("check 12: a body fat of 85% is a validation error, and nothing is saved", 
   await fillField(page, "Body fat", "85");
   await pressButton(page, "Save");
 
-  await expect(getText(page, "Must be between 2 and 70 %.")).toBeVisible();
+  await expect(getText(page, "Must be between 2 and 70%.")).toBeVisible();
   await pressButton(page, "Close");
   await expect(getText(page, "Track your body")).toBeVisible();
   expect(await getStoredMeasures(user)).toEqual([]);
@@ -92,6 +92,20 @@ test("tapping the chart shows the nearest measurement", async ({ page }) => {
   await getChart(page).tap({ position: { x: 60, y: 60 } });
 
   await expect(getChart(page)).toContainText("82.4 kg");
+});
+
+test("a year's chart loads only the first page of the list", async ({ page }) => {
+  const nextPageUrls: string[] = [];
+  page.on(
+    "request",
+    (request) => request.url().includes("/measures?cursor") && nextPageUrls.push(request.url()),
+  );
+  await openApp(page, await signInThroughApi("demo"), "/body");
+
+  await chooseOption(page, "1Y");
+
+  await expect(getChart(page)).toHaveAccessibleName(/with (9\d|1\d\d) points/);
+  expect(nextPageUrls).toEqual([]);
 });
 
 test("Profile opens after a restart in airplane mode without an earlier visit", async ({ page }) => {

@@ -109,6 +109,7 @@ test("first measurement, offline", async ({ page }) => {
 
 test("body with a thousand measurements", async ({ page }) => {
   const user = await createUser();
+  test.slow();
   for (let index = 0; index < 1000; index += 1) {
     const weightKg = Math.round(780 + index / 20 + Math.sin(index / 60) * 20 + Math.sin(index) * 4) / 10;
     await addMeasure(user, { weightKg, measuredOn: addCalendarDays(getToday(), -index * 3) });

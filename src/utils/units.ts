@@ -24,3 +24,8 @@ export function convertToStored(value: number, unit: Unit): number {
 export function convertFromStored(value: number, unit: Unit): number {
   return value / unit.storedValue;
 }
+
+/** "82.5 kg", "21.5%", or `text` alone without a symbol. */
+export function appendUnit(text: string, symbol = ""): string {
+  return symbol === "" || symbol === "%" ? text + symbol : `${text} ${symbol}`;
+}

@@ -43,7 +43,7 @@ export const settings = {
       openFoodFacts: {
         title: "Open Food Facts",
         notice:
-          "Contains information from Open Food Facts, © its contributors, made available under the Open Database License (ODbL).",
+          "Contains information from Open Food Facts and its contributors, made available under the Open Database License (ODbL).",
       },
       menuStat: { title: "MenuStat", notice: "Restaurant menu items, as the chains publish them." },
       font: { title: "Barlow Condensed", notice: "© The Barlow Project Authors. SIL Open Font License 1.1." },
@@ -57,10 +57,10 @@ export const settings = {
     deletedHeading: "What gets deleted",
     deletedData: {
       profile: "Your profile and fitness level",
-      training: "Your results, records, ranks and the workouts only you have logged",
+      training: "Your results and ranks, and your workouts that nobody else has logged",
       health: "Your food diary and measurements",
       squads: "Your squad memberships",
-      device: "Everything saved on this phone, synced or not",
+      device: "Your data on this phone, synced or not",
     },
     ownedSquads_one: "Your squad gets deleted too",
     ownedSquads_other: "Your squads get deleted too",

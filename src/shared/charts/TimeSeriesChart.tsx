@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { countCalendarDays, formatDate } from "@/utils/dates";
+import { appendUnit } from "@/utils/units";
 import { Column, Row } from "../components/Stack";
 import { Text } from "../components/Text";
 import { spacing, typography } from "../theme/tokens";
@@ -50,7 +51,10 @@ export function TimeSeriesChart({
   const { fontScale } = useWindowDimensions();
   const [containerWidth, setContainerWidth] = useState(0);
   const [selection, setSelection] = useState<TimeSeriesPoint>();
-  const model = buildTimeSeriesModel(points, { scale, isInverted });
+  const model = useMemo(
+    () => buildTimeSeriesModel(points, { scale, isInverted }),
+    [points, scale, isInverted],
+  );
   const firstPoint = model?.points[0];
   const lastPoint = model?.points.at(-1);
   if (!model || !firstPoint || !lastPoint) {
@@ -69,7 +73,7 @@ export function TimeSeriesChart({
   );
 
   const describePoint = (point: TimeSeriesPoint): { value: string; date: string } => ({
-    value: unit ? `${formatValue(point.value)} ${unit}` : formatValue(point.value),
+    value: appendUnit(formatValue(point.value), unit),
     date: formatDate(point.date, "monthDayYear"),
   });
   const findTouchedPoint = ({ x, y }: { x: number; y: number }): TimeSeriesPoint | undefined =>

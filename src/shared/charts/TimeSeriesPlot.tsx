@@ -7,7 +7,7 @@ import type { PlottedPoint } from "./timeSeriesModel";
 /** Space to the left and right of the line, so that its first and last dots are not clipped. */
 export const PLOT_INSET = spacing.sm;
 
-const MAX_POINT_COUNT_WITH_DOTS = 32;
+const MAX_POINT_COUNT_WITH_DOTS = 20;
 const DOT_RADIUS = 3;
 const LARGE_DOT_RADIUS = 5;
 const MAX_VALUE = 100;
@@ -71,10 +71,11 @@ export function TimeSeriesPlot({
       xAxisLength={width + PLOT_INSET * 2}
       xAxisColor={colors.outlineVariant}
       xAxisLabelsHeight={0}
+      yAxisExtraHeight={spacing.md}
       yAxisThickness={0}
       yAxisLabelTexts={valueLabels}
       yAxisLabelWidth={valueLabelWidth}
-      yAxisLabelContainerStyle={{ alignItems: "flex-start" }}
+      yAxisLabelContainerStyle={{ justifyContent: "flex-start" }}
       yAxisTextStyle={[typography.axisLabel, { color: colors.onSurfaceVariant }]}
     />
   );

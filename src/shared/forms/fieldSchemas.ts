@@ -4,7 +4,7 @@ import { zSeconds } from "@/services/api/generated/zod.gen";
 import { getToday } from "@/utils/dates";
 import { formatDuration, parseDuration } from "@/utils/duration";
 import { formatNumber, formatNumberInput, parseDecimal, parseInteger } from "@/utils/numbers";
-import { convertFromStored, convertToStored, type Unit } from "@/utils/units";
+import { appendUnit, convertFromStored, convertToStored, type Unit } from "@/utils/units";
 
 // A form holds what the user typed. These schemas turn that text into API values. Each takes its limits from a generated
 // schema and states them in the user's words and units.
@@ -31,7 +31,7 @@ function getRangeMessage({ minValue, maxValue }: NumberLimits, unit: Unit): stri
   const max = Math.floor(convertFromStored(maxValue ?? 0, unit) * 100) / 100;
   return t("validation.range", {
     min: formatNumber(min, 2),
-    max: `${formatNumber(max, 2)} ${unit.symbol}`.trim(),
+    max: appendUnit(formatNumber(max, 2), unit.symbol),
   });
 }
 

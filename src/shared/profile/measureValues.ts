@@ -2,7 +2,14 @@ import { t } from "i18next";
 import type { Measure, MeasureMetric, Units } from "@/services/api/generated";
 import { zMeasureMetric } from "@/services/api/generated/zod.gen";
 import { formatNumber, roundDecimals } from "@/utils/numbers";
-import { convertFromStored, convertToStored, LENGTH_UNITS, MASS_UNITS, type Unit } from "@/utils/units";
+import {
+  appendUnit,
+  convertFromStored,
+  convertToStored,
+  LENGTH_UNITS,
+  MASS_UNITS,
+  type Unit,
+} from "@/utils/units";
 
 export const MEASURE_METRICS = zMeasureMetric.options;
 
@@ -21,7 +28,7 @@ export function convertToDisplayed(storedValue: number, unit: Unit): number {
 
 /** "143.2 lb" or "21.5%", from a value in `unit`. */
 export function formatQuantity(value: number, unit: Unit): string {
-  return [formatNumber(value, 2), unit.symbol].join(unit === PERCENT_UNIT ? "" : " ");
+  return appendUnit(formatNumber(value, 2), unit.symbol);
 }
 
 /** "Body fat 21.5% · Waist 28.5 in", for those of `metrics` that the measure has. */

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useMeasures } from "@/services/api/measures";
-import { Card, RowGroup } from "@/shared/components/Card";
+import { RowGroup } from "@/shared/components/Card";
 import { IconTile } from "@/shared/components/IconTile";
 import { ListRow } from "@/shared/components/ListRow";
 import { SectionHeader } from "@/shared/components/SectionHeader";
 import { Skeleton } from "@/shared/components/Skeleton";
-import { Column, Row } from "@/shared/components/Stack";
+import { Column } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { MEASURE_METRICS } from "@/shared/profile/measureValues";
 import { SyncMark } from "@/shared/sync/SyncMark";
@@ -22,18 +22,20 @@ const PLOT_HEIGHT = 90;
 
 function BodyInvitation(): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon="body-outline" />
-        <Column isFlexible gap="xxs">
-          <Text variant="rowTitle">{t("body.emptyTitle")}</Text>
+    <RowGroup>
+      <ListRow
+        title={t("body.emptyTitle")}
+        subtitle={
           <Text variant="caption" color="onSurfaceVariant">
             {t("body.emptyMessage")}
           </Text>
-        </Column>
-      </Row>
-    </Card>
+        }
+        leading={<IconTile icon="body-outline" />}
+        onPress={() => router.push("/body/new")}
+      />
+    </RowGroup>
   );
 }
 
@@ -82,4 +84,4 @@ export function BodySection(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ trend: { padding: spacing.lg } });
+const styles = StyleSheet.create({ trend: { padding: spacing.lg, paddingBottom: spacing.md } });

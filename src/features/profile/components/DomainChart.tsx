@@ -44,7 +44,7 @@ function DomainRow({
 export function DomainChart({ fitness }: { fitness: Fitness }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.chart}>
       {groupDomains(fitness).map(({ name, domains }) => (
         <Column key={name}>
           <Text role="heading" variant="sectionHeading" color={DOMAIN_GROUP_COLORS[name]}>
@@ -60,6 +60,7 @@ export function DomainChart({ fitness }: { fitness: Fitness }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  chart: { marginTop: spacing.xs },
   row: { minHeight: size.touchTarget, justifyContent: "center", gap: spacing.xs },
   name: { flexGrow: 1 },
   missingScore: { flexShrink: 1, textAlign: "right" },

@@ -11,7 +11,7 @@ import { Skeleton } from "@/shared/components/Skeleton";
 import { Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { Touchable } from "@/shared/components/Touchable";
-import { radius, spacing, typography } from "@/shared/theme/tokens";
+import { radius, spacing } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
 import { ScoreFigure } from "@/shared/training/ScoreFigure";
 import { LoadErrorBanner } from "./LoadErrorBanner";
@@ -31,13 +31,13 @@ function RecordTile({ workout, record }: { workout: Workout; record?: Result }):
       onPress={() => router.push(`/workout/${workout.id}`)}
       style={[styles.tile, !record && styles.emptyTile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
         {workout.name}
       </Text>
       {record ? (
         <ScoreFigure score={record} workout={workout} />
       ) : (
-        <Row gap="xxs" style={styles.invitation}>
+        <Row gap="xxs">
           <Text variant="label">{t("profile.tryBenchmark")}</Text>
           <Icon name="chevron-forward" size={14} />
         </Row>
@@ -95,5 +95,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   emptyTile: { borderStyle: "dashed", borderColor: colors.outline, backgroundColor: "transparent" },
-  invitation: { minHeight: typography.score.lineHeight },
 }));

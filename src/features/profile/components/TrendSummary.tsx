@@ -6,8 +6,9 @@ import { Text } from "@/shared/components/Text";
 import { formatDayLabel } from "@/shared/dayLabel";
 import { useToday } from "@/shared/hooks/useToday";
 import { formatQuantity } from "@/shared/profile/measureValues";
-import { formatDate } from "@/utils/dates";
+import { countCalendarDays, formatDate } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";
+import { RANGE_DAY_COUNTS } from "../helpers/measureTrend";
 import type { LoadedMeasureTrend } from "../hooks/useMeasureTrend";
 
 interface TrendSummaryProps {
@@ -44,7 +45,9 @@ export function TrendSummary({ trend, label, variant }: TrendSummaryProps): Reac
             {t("body.since", {
               date: formatDate(
                 change.sinceDate,
-                change.sinceDate.slice(0, 4) === today.slice(0, 4) ? "monthDay" : "monthDayYear",
+                countCalendarDays(change.sinceDate, today) <= RANGE_DAY_COUNTS.quarter
+                  ? "monthDay"
+                  : "monthDayYear",
               ),
             })}
           </Text>
