@@ -46,6 +46,14 @@ const config: ExpoConfig = {
     "expo-localization",
     "expo-web-browser",
     "@react-native-community/datetimepicker",
+    [
+      "expo-camera",
+      {
+        cameraPermission: "Repmark uses the camera to read the barcodes of your food.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

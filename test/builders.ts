@@ -1,3 +1,4 @@
+export * from "../dev/mock-api/fixtures/foods";
 export * from "../dev/mock-api/fixtures/fitness";
 export * from "../dev/mock-api/fixtures/leaderboards";
 export * from "../dev/mock-api/fixtures/measures";

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { DeviceServices } from "@/services/device/DeviceServices";
 import { PhoneDatePicker } from "@/services/device/phone/PhoneDatePicker";
+import { buildBarcodeScanner } from "./barcodeScanner";
 import { SAMPLE_USER_ID } from "./builders";
 
 export function buildDeviceServices(overrides: Partial<DeviceServices> = {}): DeviceServices {
@@ -15,6 +16,8 @@ export function buildDeviceServices(overrides: Partial<DeviceServices> = {}): De
     setNativeAppearance: jest.fn(),
     shareText: jest.fn(async () => undefined),
     DatePicker: PhoneDatePicker,
+    barcodeScanner: buildBarcodeScanner(),
+    openSettings: jest.fn(async () => {}),
     ...overrides,
   };
 }

@@ -1,5 +1,15 @@
-import type { Fitness, Measure, Movement, Profile, Result, Workout } from "@/services/api/generated";
+import type {
+  Food,
+  FoodEntry,
+  Fitness,
+  Measure,
+  Movement,
+  Profile,
+  Result,
+  Workout,
+} from "@/services/api/generated";
 import { Collection } from "./collection";
+import { SAMPLE_FOODS } from "./fixtures/foods";
 import { buildFitness } from "./fixtures/fitness";
 import { SAMPLE_DISTRIBUTION, SAMPLE_LEADERBOARD_ROWS } from "./fixtures/leaderboards";
 import { buildSampleSquad } from "./fixtures/squads";
@@ -9,12 +19,14 @@ import { SAMPLE_BENCHMARKS, SAMPLE_MOVEMENTS } from "./fixtures/workouts";
 export class MockStore {
   readonly profiles = new Map<string, Profile>();
   readonly measures = new Collection<Measure>();
+  readonly foodEntries = new Collection<FoodEntry>();
   readonly results = new Collection<Result>();
   readonly workouts = new Collection<Workout>();
   /** Access tokens that were issued before the last change of this number answer 401. */
   tokenGeneration = 0;
   benchmarks: Workout[] = SAMPLE_BENCHMARKS;
   fitness: Fitness = buildFitness();
+  foods: Food[] = SAMPLE_FOODS;
   movements: Movement[] = SAMPLE_MOVEMENTS;
   squads = [buildSampleSquad()];
   leaderboardRows = SAMPLE_LEADERBOARD_ROWS;

@@ -3,6 +3,7 @@ import type { SignInInput } from "@/services/api/generated";
 import { runAuthorizationCodeFlow } from "@/services/device/authorizationCode";
 import type { DeviceServices } from "@/services/device/DeviceServices";
 import { apiUrl } from "./apiUrl";
+import { browserBarcodeScanner, openBrowserSettings } from "./browserBarcodeScanner";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 
 type SignInMethod = { issuer: string; clientId: string } | { signInInput: SignInInput };
@@ -23,4 +24,6 @@ export const browserDeviceServices: DeviceServices = {
   },
   shareText: (text) => Promise.resolve(void window.prompt("Share", text)),
   DatePicker: BrowserDatePicker,
+  barcodeScanner: browserBarcodeScanner,
+  openSettings: openBrowserSettings,
 };

@@ -5,11 +5,13 @@ import { body } from "./en/body";
 import { common, validation } from "./en/common";
 import { editor } from "./en/editor";
 import { errors } from "./en/errors";
+import { foods } from "./en/foods";
 import { leaderboard } from "./en/leaderboard";
 import { log } from "./en/log";
 import { nutrition } from "./en/nutrition";
 import { profile } from "./en/profile";
 import { results } from "./en/results";
+import { scanner } from "./en/scanner";
 import { settings } from "./en/settings";
 import { squads } from "./en/squads";
 import { sync } from "./en/sync";
@@ -22,11 +24,13 @@ const translation = {
   common,
   editor,
   errors,
+  foods,
   leaderboard,
   log,
   nutrition,
   profile,
   results,
+  scanner,
   settings,
   squads,
   sync,

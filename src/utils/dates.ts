@@ -23,9 +23,14 @@ export function countCalendarDays(fromDate: string, toDate: string): number {
   return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
 }
 
+/** The Monday of the week that contains `date`. */
+export function getWeekStart(date: string): string {
+  return toCalendarDate(startOfISOWeek(parseISO(date)));
+}
+
 /** Monday to Sunday of the week that contains `date`. */
 export function getWeekDates(date: string): string[] {
-  const monday = toCalendarDate(startOfISOWeek(parseISO(date)));
+  const monday = getWeekStart(date);
   return Array.from({ length: 7 }, (_value, dayIndex) => addCalendarDays(monday, dayIndex));
 }
 
@@ -43,6 +48,8 @@ const DATE_FORMATS = {
   weekdayMonthDay: createDateFormat({ weekday: "short", month: "short", day: "numeric" }),
   /** Oct 2026 */
   monthYear: createDateFormat({ month: "short", year: "numeric" }),
+  /** October 2026 */
+  fullMonthYear: createDateFormat({ month: "long", year: "numeric" }),
   /** Oct 12, 2026 */
   monthDayYear: createDateFormat({ month: "short", day: "numeric", year: "numeric" }),
 };

@@ -6,7 +6,12 @@ export const sync = {
   rejectedBanner_one: "{{count}} change couldn't be synced.",
   rejectedBanner_other: "{{count}} changes couldn't be synced.",
   review: "Review",
-  deleted: { measure: "Measurement deleted", result: "Result deleted", workout: "Workout deleted" },
+  deleted: {
+    foodEntry: "Entry deleted",
+    measure: "Measurement deleted",
+    result: "Result deleted",
+    workout: "Workout deleted",
+  },
   title: "Needs attention",
   emptyTitle: "All caught up",
   emptyMessage: "Nothing needs your attention.",

@@ -25,6 +25,22 @@ export interface DatePickerProps {
 
 export type Appearance = "system" | "light" | "dark";
 
+/** The camera runs while it is mounted, and fills its parent. */
+export interface BarcodeCameraProps {
+  isTorchOn: boolean;
+  /** Called repeatedly for as long as an EAN or UPC barcode is in view. */
+  onScan: (code: string) => void;
+  /** The camera could not start. */
+  onError: () => void;
+}
+
+export interface BarcodeScanner {
+  hasPermission: () => Promise<boolean>;
+  /** Shows the system's prompt if it may still be shown. Resolves to whether the permission is granted. */
+  requestPermission: () => Promise<boolean>;
+  Camera: ComponentType<BarcodeCameraProps>;
+}
+
 /** What only a phone can do. Each entry point hands its own implementation to `registerApp`. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
@@ -36,6 +52,9 @@ export interface DeviceServices {
   /** Opens the system's share sheet. */
   shareText: (text: string) => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
+  barcodeScanner: BarcodeScanner;
+  /** Opens the app's page in the system settings. */
+  openSettings: () => Promise<void>;
 }
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

@@ -12,7 +12,7 @@ const STEPS: Record<ValueScale, number[]> = {
 };
 
 const MIN_SECTION_COUNT = 2;
-const MAX_SECTION_COUNT = 3;
+const DEFAULT_MAX_SECTION_COUNT = 3;
 /** The smallest step, as a share of the largest value, so that a trivial change does not fill the chart. */
 const MIN_RELATIVE_STEP = 0.004;
 
@@ -21,15 +21,19 @@ function roundFloat(value: number): number {
   return roundDecimals(value, 6);
 }
 
-/** Three or four ascending, evenly spaced, round values that cover the non-negative `values`. */
-export function computeValueTicks(values: number[], scale: ValueScale): number[] {
+/** At least three ascending, evenly spaced, round values that cover the non-negative `values`. */
+export function computeValueTicks(
+  values: number[],
+  scale: ValueScale,
+  maxSectionCount = DEFAULT_MAX_SECTION_COUNT,
+): number[] {
   const min = Math.min(...values);
   const max = Math.max(...values);
   const getFirstIndex = (step: number): number => Math.floor(roundFloat(min / step));
   const countSections = (step: number): number => Math.ceil(roundFloat(max / step)) - getFirstIndex(step);
   const step =
     STEPS[scale].find(
-      (candidate) => candidate >= max * MIN_RELATIVE_STEP && countSections(candidate) <= MAX_SECTION_COUNT,
+      (candidate) => candidate >= max * MIN_RELATIVE_STEP && countSections(candidate) <= maxSectionCount,
     ) ?? max;
   const sectionCount = Math.max(countSections(step), MIN_SECTION_COUNT);
   // A constant value sits on the middle tick.

@@ -13,13 +13,22 @@ interface IconButtonProps {
   color?: ColorName;
   /** Draws a circle behind the icon. */
   isFilled?: boolean;
+  isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, isFilled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isFilled,
+  isDisabled,
+}: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
+      disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, isFilled && { backgroundColor: colors.surfaceVariant }]}
     >

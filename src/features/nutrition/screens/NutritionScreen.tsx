@@ -1,8 +1,104 @@
-import type { ReactElement } from "react";
+import { useRouter } from "expo-router";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useWeekEntries } from "@/services/api/foodEntries";
+import { Chip } from "@/shared/components/Chip";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "@/shared/components/FloatingButton";
+import { Icon } from "@/shared/components/Icon";
+import { IconButton } from "@/shared/components/IconButton";
+import { PullToRefresh } from "@/shared/components/PullToRefresh";
+import { ScrollContent } from "@/shared/components/ScrollContent";
+import { Row } from "@/shared/components/Stack";
 import { TabScreen } from "@/shared/components/TabScreen";
+import { Text } from "@/shared/components/Text";
+import { Touchable } from "@/shared/components/Touchable";
+import { formatDayLabel } from "@/shared/dayLabel";
+import { useToday } from "@/shared/hooks/useToday";
+import { size, spacing } from "@/shared/theme/tokens";
+import { CalendarSheet } from "../components/CalendarSheet";
+import { DayContent } from "../components/DayContent";
+import { WeekStrip } from "../components/WeekStrip";
 
 export function NutritionScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t("common.tabs.nutrition")}>{null}</TabScreen>;
+  const router = useRouter();
+  const today = useToday();
+  // Null follows today, also across midnight.
+  const [pastDate, setPastDate] = useState<string | null>(null);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const date = pastDate ?? today;
+  const dayLabel = formatDayLabel(date, today);
+  const week = useWeekEntries(date);
+
+  function selectDate(selectedDate: string): void {
+    setPastDate(selectedDate < today ? selectedDate : null);
+    setIsCalendarOpen(false);
+  }
+
+  return (
+    <TabScreen
+      title={
+        <Touchable
+          aria-label={t("nutrition.openCalendar", { day: dayLabel })}
+          onPress={() => setIsCalendarOpen(true)}
+          style={styles.title}
+        >
+          <Text
+            role="heading"
+            variant="tabTitle"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.titleText}
+          >
+            {dayLabel}
+          </Text>
+          <Icon name="chevron-down" size={18} color="onSurfaceVariant" />
+        </Touchable>
+      }
+      actions={
+        <Row style={styles.actions}>
+          {date !== today && <Chip label={t("common.today")} onPress={() => selectDate(today)} />}
+          <IconButton
+            icon="stats-chart-outline"
+            label={t("nutrition.trends.title")}
+            onPress={() => router.push("/food/trends")}
+          />
+        </Row>
+      }
+    >
+      <WeekStrip
+        selectedDate={date}
+        loggedDates={new Set(week.rows.map((entry) => entry.eatenOn))}
+        onSelect={selectDate}
+      />
+      <ScrollContent
+        refreshControl={<PullToRefresh onRefresh={week.query.refetch} />}
+        contentContainerStyle={styles.content}
+      >
+        <DayContent date={date} week={week} />
+      </ScrollContent>
+      <FloatingButton
+        icon="barcode-outline"
+        label={t("scanner.title")}
+        onPress={() => router.push({ pathname: "/food/scan", params: { eatenOn: date } })}
+      />
+      {isCalendarOpen && (
+        <CalendarSheet selectedDate={date} onSelect={selectDate} onClose={() => setIsCalendarOpen(false)} />
+      )}
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  title: {
+    flex: 1,
+    minHeight: size.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
+  titleText: { flexShrink: 1 },
+  actions: { marginRight: -spacing.sm },
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

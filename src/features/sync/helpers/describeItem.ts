@@ -6,6 +6,7 @@ import type { ResourceName, RowOf } from "@/services/sync/resources";
 import type { IconName } from "@/shared/components/Icon";
 import { getErrorCodeText } from "@/shared/errorText";
 import { describeMeasure } from "@/shared/profile/measureValues";
+import { getEntryHref, getEntryTitle } from "@/shared/food/entries";
 import { formatScoreText } from "@/shared/training/formatScore";
 import { formatDate } from "@/utils/dates";
 
@@ -19,6 +20,12 @@ interface RowDescription {
 }
 
 const describers: { [Name in ResourceName]: (row: RowOf<Name>, units: Units) => RowDescription } = {
+  foodEntry: (entry) => ({
+    icon: "nutrition-outline",
+    title: getEntryTitle(entry),
+    subtitle: `${t(`nutrition.meals.${entry.meal}`)} · ${formatDate(entry.eatenOn, "monthDayYear")}`,
+    editHref: getEntryHref(entry),
+  }),
   measure: (measure, units) => ({
     icon: "body-outline",
     title: describeMeasure(measure, units),

@@ -1,7 +1,9 @@
+import * as Linking from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import { appConfig } from "@/services/appConfig";
 import { runAuthorizationCodeFlow } from "../authorizationCode";
 import type { DeviceServices } from "../DeviceServices";
+import { phoneBarcodeScanner } from "./phoneBarcodeScanner";
 import { PhoneDatePicker } from "./PhoneDatePicker";
 import { setNativeAppearance } from "./setNativeAppearance";
 import { shareText } from "./shareText";
@@ -22,4 +24,6 @@ export const phoneDeviceServices: DeviceServices = {
   setNativeAppearance,
   shareText,
   DatePicker: PhoneDatePicker,
+  barcodeScanner: phoneBarcodeScanner,
+  openSettings: Linking.openSettings,
 };

@@ -33,5 +33,5 @@ export const resultResource: Resource<Result, ResultFilter> = {
   matchesFilter: (result, { workoutId }) => workoutId === undefined || result.workoutId === workoutId,
   getSortKey: (result) => `${result.performedOn} ${result.createdAt}`,
   getParentId: (result) => result.workoutId,
-  affectedRoots: ["result", "workout", "fitness", "leaderboard", "squad"],
+  affectedRoots: ["result", "workout", "fitness", "leaderboard", "squad", "foodEntry"],
 };

@@ -1,0 +1,1 @@
+export { EditFoodScreen as default } from "@/features/foods/screens/EditFoodScreen";

@@ -1,0 +1,1 @@
+export { NewFoodScreen as default } from "@/features/foods/screens/NewFoodScreen";

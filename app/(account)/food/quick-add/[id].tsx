@@ -1,0 +1,1 @@
+export { EditQuickAddScreen as default } from "@/features/foods/screens/EditQuickAddScreen";

@@ -1,0 +1,1 @@
+export { NewQuickAddScreen as default } from "@/features/foods/screens/NewQuickAddScreen";

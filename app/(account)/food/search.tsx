@@ -1,0 +1,1 @@
+export { FoodSearchScreen as default } from "@/features/foods/screens/FoodSearchScreen";

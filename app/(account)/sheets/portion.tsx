@@ -1,0 +1,1 @@
+export { PortionScreen as default } from "@/features/foods/screens/PortionScreen";

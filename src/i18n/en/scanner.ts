@@ -1,0 +1,22 @@
+export const scanner = {
+  title: "Scan barcode",
+  instruction: "Point the camera at a barcode",
+  lookingUp: "Looking up {{code}}",
+  torchOn: "Turn on the torch",
+  torchOff: "Turn off the torch",
+  typeCode: "Type the code",
+  search: "Search",
+  codeLabel: "Barcode number",
+  codeHint: "All the digits under the bars.",
+  codeInvalid: "Enter 8, 12 or 13 digits.",
+  lookUp: "Look up",
+  scanAgain: "Scan another",
+  askingTitle: "Allow the camera",
+  askingMessage: "Repmark uses it only to read barcodes. No picture is stored or sent.",
+  deniedTitle: "Camera access is off",
+  deniedMessage:
+    "Repmark needs the camera to read barcodes. Turn it on in Settings, or type the code or search instead.",
+  openSettings: "Open settings",
+  unavailableTitle: "The camera didn't start",
+  unavailableMessage: "Another app may be using it. Try again, or type the code or search instead.",
+};
