@@ -10,6 +10,18 @@ export const training = {
   failed: "Failed",
   fitnessLevel: "Fitness level",
   fitnessLevelValue: "Fitness level {{fitnessLevel}}",
+  improvement: {
+    faster: "{{margin}} faster",
+    firstFinish: "First finish inside the cap",
+    firstRx: "First time Rx",
+    further: "Further",
+    heavier: "{{margin}} heavier",
+    more: "{{margin}} more",
+    overRounds_one: "Over a round more",
+    overRounds_other: "Over {{count}} rounds more",
+    rounds_one: "{{count}} round more",
+    rounds_other: "{{count}} rounds more",
+  },
   logResult: "Log result",
   movementPicker: {
     all: "Any movement",
@@ -32,6 +44,7 @@ export const training = {
     load: "For load",
     pass_fail: "Pass or fail",
   },
+  setGroup: "{{setCount}}×{{reps}} at {{value}} {{unit}}",
   sexGroup: { female: "women", male: "men" },
   timeCap: "time cap {{time}}",
 };

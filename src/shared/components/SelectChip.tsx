@@ -51,7 +51,7 @@ export function SelectChip<Value>({
           <RowGroup>
             {options.map((option) => (
               <Touchable
-                key={String(option.value)}
+                key={option.label}
                 role="radio"
                 aria-label={option.label}
                 aria-checked={option.value === value}

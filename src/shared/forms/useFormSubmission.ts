@@ -16,10 +16,18 @@ export interface FormSubmission {
   errorText: string | undefined;
 }
 
+interface SubmissionOptions<Output> {
+  /** The initial values are not stored anywhere yet, so leaving asks even without a change. */
+  isPrefilled?: boolean;
+  /** Runs after validation. Resolving to false keeps the form open and saves nothing. */
+  confirmSave?: (values: Output) => Promise<boolean>;
+}
+
 /** Submits a form once, shows why a save failed, and asks before changes are discarded. `save` stores the values and leaves the screen. */
 export function useFormSubmission<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   save: (values: Output) => Promise<void>,
+  { isPrefilled = false, confirmSave }: SubmissionOptions<Output> = {},
 ): FormSubmission {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -43,7 +51,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
   }
 
   usePreventRemove(
-    form.formState.isDirty,
+    form.formState.isDirty || isPrefilled,
     ({ data }) => void confirmLeaving(() => navigation.dispatch(data.action)),
   );
 
@@ -65,8 +73,14 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     }
   }
 
+  async function saveValues(values: Output): Promise<void> {
+    if (!confirmSave || (await confirmSave(values))) {
+      await finish(() => save(values));
+    }
+  }
+
   return {
-    submit: () => void form.handleSubmit((values) => finish(() => save(values)), playErrorHaptic)(),
+    submit: () => void form.handleSubmit(saveValues, playErrorHaptic)(),
     finish: (action) => void finish(action),
     isBusy,
     errorText,
