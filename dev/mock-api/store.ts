@@ -4,6 +4,7 @@ import type {
   Fitness,
   Measure,
   Movement,
+  PopularWorkout,
   Profile,
   Result,
   Workout,
@@ -27,6 +28,7 @@ export class MockStore {
   benchmarks: Workout[] = SAMPLE_BENCHMARKS;
   fitness: Fitness = buildFitness();
   foods: Food[] = SAMPLE_FOODS;
+  popularWorkouts: PopularWorkout[] = [];
   movements: Movement[] = SAMPLE_MOVEMENTS;
   squads = [buildSampleSquad()];
   leaderboardRows = SAMPLE_LEADERBOARD_ROWS;

@@ -3,7 +3,7 @@ import { useBenchmarkRecords } from "@/services/api/fitness";
 import { useMeasures } from "@/services/api/measures";
 import { useWeekEntries } from "@/services/api/foodEntries";
 import { useRecentFoods } from "@/services/api/foods";
-import { useOwnWorkouts } from "@/services/api/workouts";
+import { useOwnWorkouts, useRecentWorkouts } from "@/services/api/workouts";
 import { useToday } from "@/shared/hooks/useToday";
 import { addCalendarDays } from "@/utils/dates";
 
@@ -18,5 +18,6 @@ export function OfflineEssentials(): null {
   useRecentFoods();
   useWeekEntries(today);
   useWeekEntries(addCalendarDays(today, -7));
+  useRecentWorkouts();
   return null;
 }

@@ -1,21 +1,38 @@
 import type { Result, Workout } from "@/services/api/generated";
+import { uniqueBy } from "@/utils/uniqueBy";
 import { buildResult, buildWorkout } from "../fixtures/workouts";
 import type { Handlers } from "../handler";
 import type { MockStore } from "../store";
 
 function getWorkout(store: MockStore, id: string): Workout {
-  return store.benchmarks.find((benchmark) => benchmark.id === id) ?? store.workouts.get(id);
+  const fixtures = [...store.benchmarks, ...store.popularWorkouts];
+  return fixtures.find((workout) => workout.id === id) ?? store.workouts.get(id);
 }
 
 export const workoutHandlers: Handlers = {
   listMovements: ({ store }) => ({ items: store.movements }),
   listBenchmarks: ({ store }) => ({ items: store.benchmarks }),
-  searchWorkouts: ({ store, userId, query: { q = "" } }) => ({
-    items: [...store.benchmarks, ...store.workouts.list(userId)].filter(({ name }) =>
-      name.toLowerCase().includes(q.toLowerCase()),
+  searchWorkouts: ({ store, userId, query: { q = "", benchmark, type, movement } }) => ({
+    items: [...store.benchmarks, ...store.workouts.list(userId)].filter(
+      (workout) =>
+        workout.name.toLowerCase().includes(q.toLowerCase()) &&
+        (benchmark === undefined || workout.isBenchmark) &&
+        (type === undefined || workout.scoring === type) &&
+        (movement === undefined || workout.movements.includes(movement)),
     ),
     nextPage: null,
   }),
+  listPopularWorkouts: ({ store }) => ({ items: store.popularWorkouts }),
+  listRecentWorkouts({ store, userId }) {
+    const results = store.results.list(userId).reverse();
+    return {
+      items: uniqueBy(results, (result) => result.workoutId).map(({ workout, performedOn }) => ({
+        workout,
+        lastPerformedOn: performedOn,
+        personalRecord: results.find((result) => result.workoutId === workout.id && result.isPr) ?? null,
+      })),
+    };
+  },
   listOwnWorkouts: ({ store, userId }) => ({ items: store.workouts.list(userId), nextCursor: null }),
   getWorkout: ({ store, path }) => getWorkout(store, path.id),
   getWorkoutUsage({ store, userId, path }) {

@@ -17,6 +17,10 @@ export interface RowList<Name extends ResourceName> {
   query: UseInfiniteQueryResult<InfiniteData<Page<RowOf<Name>>>>;
 }
 
+export function hasEveryPage({ data, hasNextPage }: { data: unknown; hasNextPage: boolean }): boolean {
+  return data !== undefined && !hasNextPage;
+}
+
 interface RowListOptions {
   isEnabled?: boolean;
   isEssential?: boolean;

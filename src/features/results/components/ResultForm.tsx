@@ -1,39 +1,61 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useProfile } from "@/services/api/account";
-import type { Result, Workout } from "@/services/api/generated";
-import { Card } from "@/shared/components/Card";
+import { useDeviceServices } from "@/services/device/DeviceServices";
 import { IconButton } from "@/shared/components/IconButton";
-import { SegmentedControl } from "@/shared/components/SegmentedControl";
+import { Column } from "@/shared/components/Stack";
 import { DateField } from "@/shared/forms/DateField";
 import { FormScreen } from "@/shared/forms/FormScreen";
 import { TextField } from "@/shared/forms/TextField";
 import { useFormSubmission } from "@/shared/forms/useFormSubmission";
-import { createResultFormSchema, getResultFormValues, type ResultFields } from "../helpers/resultForm";
-import { ScoreFields } from "./ScoreFields";
+import { formatScoreText } from "@/shared/training/formatScore";
+import { computeScoreNorm, isScoreRanked } from "@/shared/training/personalRecord";
+import {
+  canBeCapped,
+  createResultFormSchema,
+  type ResultFields,
+  type ResultFormContext,
+  type ResultFormValues,
+} from "../helpers/resultForm";
+import { DivisionFields } from "./DivisionFields";
+import { ScoreCard } from "./ScoreCard";
 
 interface ResultFormProps {
   title: string;
-  workout: Workout;
-  result?: Result;
+  context: ResultFormContext;
+  defaultValues: ResultFormValues;
+  isPrefilled?: boolean;
   onSave: (fields: ResultFields) => Promise<void>;
   onDelete?: () => Promise<void>;
 }
 
-export function ResultForm({ title, workout, result, onSave, onDelete }: ResultFormProps): ReactElement {
+export function ResultForm(props: ResultFormProps): ReactElement {
+  const { title, context, defaultValues, isPrefilled, onSave, onDelete } = props;
+  const { workout, units, result } = context;
   const { t } = useTranslation();
-  const { units } = useProfile();
-  const form = useForm({
-    resolver: zodResolver(createResultFormSchema(workout, units)),
-    defaultValues: getResultFormValues(result, units),
+  const { requestConfirmation } = useDeviceServices();
+  const form = useForm<ResultFormValues, unknown, ResultFields>({
+    resolver: (values, ...resolverArguments) =>
+      zodResolver(createResultFormSchema(context, values.isCapped))(values, ...resolverArguments),
+    defaultValues,
   });
-  const submission = useFormSubmission(form, onSave);
-  const rxOptions = [
-    { value: true, label: t("training.rx") },
-    { value: false, label: t("training.scaled") },
-  ];
+
+  async function confirmImplausibleScore(fields: ResultFields): Promise<boolean> {
+    const isScoreUnchanged =
+      result && computeScoreNorm(result, workout.scoring) === computeScoreNorm(fields, workout.scoring);
+    if (isScoreUnchanged || isScoreRanked(fields, workout)) {
+      return true;
+    }
+    return requestConfirmation({
+      title: t("results.implausible.title", { score: formatScoreText(fields, workout, units) }),
+      message: t("results.implausible.message", { name: workout.name }),
+      confirmLabel: t("results.implausible.confirm"),
+      cancelLabel: t("results.implausible.cancel"),
+    });
+  }
+
+  const submission = useFormSubmission(form, onSave, { isPrefilled, confirmSave: confirmImplausibleScore });
 
   return (
     <FormScreen
@@ -50,23 +72,18 @@ export function ResultForm({ title, workout, result, onSave, onDelete }: ResultF
       }
       submission={submission}
     >
-      <Card>
-        <ScoreFields control={form.control} workout={workout} units={units} />
-      </Card>
-      <Controller
-        control={form.control}
-        name="rx"
-        render={({ field }) => (
-          <SegmentedControl
-            accessibilityLabel={t("results.division")}
-            options={rxOptions}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <DateField control={form.control} name="performedOn" />
-      <TextField control={form.control} name="notes" label={t("results.notes")} multiline />
+      <Column gap="sm">
+        <ScoreCard control={form.control} context={context} />
+        <DivisionFields control={form.control} hasTimeCap={canBeCapped(context)} />
+        <DateField control={form.control} name="performedOn" />
+        <TextField
+          multiline
+          control={form.control}
+          name="notes"
+          label={t("results.notes")}
+          placeholder={t("results.notesPlaceholder")}
+        />
+      </Column>
     </FormScreen>
   );
 }

@@ -1,52 +1,85 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { type Control, useController } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { FieldError } from "@/shared/components/Field";
 import { BareInput } from "@/shared/components/Input";
 import { Column } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
-import { typography } from "@/shared/theme/tokens";
+import { spacing, typography } from "@/shared/theme/tokens";
 import { useTheme } from "@/shared/theme/useTheme";
 import { formatDurationInput } from "@/utils/duration";
 import type { ResultFields, ResultFormValues } from "../helpers/resultForm";
 
+/** Below this window height, a number pad leaves no room for the largest digits. */
+const MIN_HERO_WINDOW_HEIGHT = 740;
+/** A digit of the display font, as a share of the font size. */
+const DIGIT_WIDTH_RATIO = 0.5;
+/** The screen's gutters and the card's padding. */
+const HORIZONTAL_INSET = spacing.lg * 4;
+
+export type ResultFormControl = Control<ResultFormValues, unknown, ResultFields>;
+
 interface ScoreInputProps {
-  control: Control<ResultFormValues, unknown, ResultFields>;
-  name: "timeS" | "rounds" | "reps" | "loadKg";
+  control: ResultFormControl;
+  name: "timeS" | "rounds" | "reps" | "setGroups.0.load";
   label: string;
-  autoFocus?: boolean;
+  /** One of two inputs side by side, which shows `label` below its number. */
+  isPaired?: boolean;
+  /** Takes the focus when it appears empty. */
+  isPrimary?: boolean;
 }
 
-/** The large number at the top of Result Entry. */
-export function ScoreInput({ control, name, label, autoFocus }: ScoreInputProps): ReactElement {
+/** The large number at the top of Result Entry. It shrinks to keep a long value whole. */
+export function ScoreInput({
+  control,
+  name,
+  label,
+  isPaired,
+  isPrimary = true,
+}: ScoreInputProps): ReactElement {
   const { colors } = useTheme();
+  const window = useWindowDimensions();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const [isInitiallyEmpty] = useState(value === "");
+  const {
+    fontFamily,
+    fontVariant,
+    fontSize = 0,
+    lineHeight,
+  } = window.height < MIN_HERO_WINDOW_HEIGHT ? typography.scoreLarge : typography.scoreHero;
+  const inputWidth = (window.width - HORIZONTAL_INSET) / (isPaired ? 2.3 : 1);
+  const fittingFontSize = Math.min(fontSize, inputWidth / (Math.max(value.length, 1) * DIGIT_WIDTH_RATIO));
   return (
     <Column isFlexible>
-      <Text variant="caption" color="onSurfaceVariant" isCentered>
-        {label}
-      </Text>
       <BareInput
         ref={ref}
         aria-label={label}
         value={value}
         onChangeText={(text) => onChange(name === "timeS" ? formatDurationInput(text, value) : text)}
         onBlur={onBlur}
-        autoFocus={autoFocus}
-        inputMode={name === "loadKg" ? "decimal" : "numeric"}
+        autoFocus={isPrimary && isInitiallyEmpty}
+        selectTextOnFocus={!isInitiallyEmpty}
+        inputMode={name === "setGroups.0.load" ? "decimal" : "numeric"}
         placeholder={name === "timeS" ? "0:00" : "0"}
         placeholderTextColor={colors.outline}
         allowFontScaling={false}
-        style={styles.input}
+        style={{
+          fontFamily,
+          fontVariant,
+          fontSize: fittingFontSize,
+          height: lineHeight,
+          textAlign: "center",
+        }}
       />
+      {isPaired && (
+        <Text aria-hidden variant="caption" color="onSurfaceVariant" isCentered>
+          {label}
+        </Text>
+      )}
       <FieldError message={error?.message} isCentered />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { ...typography.scoreHero, width: "100%", textAlign: "center" },
-});

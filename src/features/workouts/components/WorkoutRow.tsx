@@ -1,43 +1,63 @@
 import { useRouter } from "expo-router";
+import { t } from "i18next";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import type { Workout } from "@/services/api/generated";
-import type { SyncedRow } from "@/services/sync/rows";
+import { useWindowDimensions } from "react-native";
 import { IconButton } from "@/shared/components/IconButton";
 import { ListRow } from "@/shared/components/ListRow";
+import { Text } from "@/shared/components/Text";
 import { SyncMark } from "@/shared/sync/SyncMark";
+import { ScoreFigure } from "@/shared/training/ScoreFigure";
 import { WorkoutIcon } from "@/shared/training/WorkoutIcon";
+import { formatNumber } from "@/utils/numbers";
+import type { ListedWorkout } from "../helpers/discovery";
 
+/** Below this width, an icon, a record and a log button leave too little room for the name. */
+const MIN_WIDTH_FOR_PICKER_ICON = 360;
+
+function summarizeWorkout({ description, movements, scoring, userCount }: ListedWorkout): string {
+  const content =
+    description.replace(/:?\s*\n\s*/g, " · ") || movements.join(", ") || t(`training.scoring.${scoring}`);
+  return userCount === undefined
+    ? content
+    : `${t("workouts.athleteCount", { count: userCount, total: formatNumber(userCount) })} · ${content}`;
+}
+
+/** In the picker, the row also has a button that opens Result Entry directly. */
 export function WorkoutRow({
   workout,
-  hasLogButton,
+  isPicker,
 }: {
-  workout: SyncedRow<Workout>;
-  hasLogButton: boolean;
+  workout: ListedWorkout;
+  isPicker: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
   const router = useRouter();
+  const { width } = useWindowDimensions();
+  const { id, name, record } = workout;
+  const syncStatus = workout.syncStatus ?? record?.syncStatus;
   const logButton = (
     <IconButton
       isFilled
       icon="add"
-      label={t("workouts.logFor", { name: workout.name })}
-      onPress={() => router.push({ pathname: "/result/new", params: { workoutId: workout.id } })}
+      label={t("workouts.logFor", { name })}
+      onPress={() => router.push({ pathname: "/result/new", params: { workoutId: id, origin: "picker" } })}
     />
   );
   return (
     <ListRow
-      title={workout.name}
+      title={name}
       subtitle={
-        workout.syncStatus ? (
-          <SyncMark status={workout.syncStatus} />
+        syncStatus ? (
+          <SyncMark status={syncStatus} />
         ) : (
-          workout.description || t(`training.scoring.${workout.scoring}`)
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+            {summarizeWorkout(workout)}
+          </Text>
         )
       }
-      leading={<WorkoutIcon scoring={workout.scoring} />}
-      action={hasLogButton ? logButton : undefined}
-      onPress={() => router.push(`/workout/${workout.id}`)}
+      leading={(!isPicker || width >= MIN_WIDTH_FOR_PICKER_ICON) && <WorkoutIcon scoring={workout.scoring} />}
+      trailing={record && <ScoreFigure score={record} workout={workout} variant="scoreSmall" />}
+      action={isPicker ? logButton : undefined}
+      onPress={() => router.push(`/workout/${id}`)}
     />
   );
 }

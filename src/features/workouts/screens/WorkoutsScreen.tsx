@@ -1,14 +1,26 @@
+import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Button } from "@/shared/components/Button";
 import { TabScreen } from "@/shared/components/TabScreen";
-import { CreateWorkoutButton } from "../components/CreateWorkoutButton";
 import { WorkoutBrowser } from "../components/WorkoutBrowser";
 
 export function WorkoutsScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   return (
-    <TabScreen title={t("common.tabs.workouts")} actions={<CreateWorkoutButton />}>
-      <WorkoutBrowser hasLogButtons={false} />
+    <TabScreen
+      title={t("common.tabs.workouts")}
+      actions={
+        <Button
+          isCompact
+          icon="add"
+          label={t("workouts.create")}
+          onPress={() => router.push("/workout/new")}
+        />
+      }
+    >
+      <WorkoutBrowser isPicker={false} />
     </TabScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { WorkoutSectionScreen as default } from "@/features/workouts/screens/WorkoutSectionScreen";

@@ -1,0 +1,112 @@
+import { t } from "i18next";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useProfile } from "@/services/api/account";
+import type { Result, Workout } from "@/services/api/generated";
+import type { WorkoutHistory } from "@/services/api/results";
+import type { SyncedRow } from "@/services/sync/rows";
+import { TimeSeriesChart } from "@/shared/charts/TimeSeriesChart";
+import { Figure } from "@/shared/components/Figure";
+import { Column, Row } from "@/shared/components/Stack";
+import { Text } from "@/shared/components/Text";
+import { formatDayLabel } from "@/shared/dayLabel";
+import { useToday } from "@/shared/hooks/useToday";
+import { SyncMark } from "@/shared/sync/SyncMark";
+import { spacing } from "@/shared/theme/tokens";
+import { describeImprovement } from "@/shared/training/describeImprovement";
+import { formatScore } from "@/shared/training/formatScore";
+import { compareAttemptDates, findBestAttempt } from "@/shared/training/personalRecord";
+import { formatDate } from "@/utils/dates";
+import { buildProgressChart } from "../helpers/progressChart";
+
+const CHART_HEIGHT = 96;
+
+interface RecordSummaryProps {
+  workout: Workout;
+  record: SyncedRow<Result>;
+  history: WorkoutHistory;
+}
+
+function describePreviousDate(date: string, today: string): string {
+  const format = date.slice(0, 4) === today.slice(0, 4) ? "monthDay" : "monthDayYear";
+  return date === today
+    ? t("workouts.improvementToday")
+    : t("workouts.improvementOver", { date: formatDate(date, format) });
+}
+
+/** The improvement over the record before, or the share of passes, above a date. */
+function RecordComparison({ workout, record, history }: RecordSummaryProps): ReactElement {
+  const { units } = useProfile();
+  const today = useToday();
+  const results = history.isComplete ? history.rows : [];
+  const earlierResults = results.filter((result) => compareAttemptDates(result, record) < 0);
+  const previous = findBestAttempt(earlierResults, workout);
+  const improvement = previous && describeImprovement(record, previous, workout, units);
+  const passCountText =
+    workout.scoring === "pass_fail" && results.length > 1
+      ? t("workouts.passCount", {
+          passCount: results.filter(({ passed }) => passed).length,
+          count: results.length,
+        })
+      : undefined;
+  const headline = passCountText ?? improvement?.text;
+  const dateText =
+    previous && improvement?.isComparative
+      ? describePreviousDate(previous.performedOn, today)
+      : formatDayLabel(record.performedOn, today);
+  return (
+    <Column accessible isFlexible align="flex-end" style={styles.comparison}>
+      {headline ? (
+        <Text variant="label" color="success" style={styles.rightAligned}>
+          {headline}
+        </Text>
+      ) : null}
+      <Text variant="caption" color="onSurfaceVariant" style={styles.rightAligned}>
+        {dateText}
+      </Text>
+    </Column>
+  );
+}
+
+export function RecordSummary(props: RecordSummaryProps): ReactElement {
+  const { workout, record, history } = props;
+  const { units } = useProfile();
+  const progress = buildProgressChart(history.knownResults, record, workout, units);
+  const { value, unit } = formatScore(record, workout, units);
+  const division = t(record.rx ? "training.rx" : "training.scaled");
+  return (
+    <Column gap="sm" style={styles.summary}>
+      <Row isWrapping gap="sm" align="flex-end">
+        <Column accessible>
+          <Row gap="sm">
+            <Text variant="caption" color="onSurfaceVariant">
+              {t("workouts.personalRecord")}
+            </Text>
+            {record.syncStatus && <SyncMark status={record.syncStatus} />}
+          </Row>
+          <Figure
+            value={value}
+            unit={unit ? `${unit} · ${division}` : division}
+            variant="scoreLarge"
+            color="accent"
+          />
+        </Column>
+        <RecordComparison {...props} />
+      </Row>
+      {progress && (
+        <TimeSeriesChart label={t("workouts.chart.label")} height={CHART_HEIGHT} {...progress.chart} />
+      )}
+      {progress?.caption ? (
+        <Text variant="caption" color="onSurfaceVariant" isCentered>
+          {progress.caption}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: spacing.lg },
+  comparison: { minWidth: 96, paddingBottom: spacing.sm },
+  rightAligned: { textAlign: "right" },
+});
