@@ -14,15 +14,17 @@ export function formatTable(rows: Row[], delimiter = ",", quote = '"') {
 
 export function formatOpenFoodFacts(...rows: Row[]) {
   const defaults = {
-    ...{
-      code: "",
-      product_name: "Test product",
-      brands: "",
-      quantity: "",
-      serving_size: "",
-      serving_quantity: "",
-    },
-    ...{ "energy-kcal_100g": 100, energy_100g: "", proteins_100g: 5, carbohydrates_100g: 10, fat_100g: 4 },
+    code: "",
+    product_name: "Test product",
+    brands: "",
+    quantity: "",
+    serving_size: "",
+    serving_quantity: "",
+    "energy-kcal_100g": 100,
+    energy_100g: "",
+    proteins_100g: 5,
+    carbohydrates_100g: 10,
+    fat_100g: 4,
   };
   return formatTable(
     rows.map((row) => ({ ...defaults, ...row })),

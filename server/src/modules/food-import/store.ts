@@ -4,8 +4,20 @@ import type { ImportContext } from "./context.ts";
 import type { ImportedFood } from "./records.ts";
 
 const COLUMN_NAMES = [
-  ...["publisher", "ext_code", "barcode", "source", "name", "brand", "keywords", "prominence"],
-  ...["basis", "kcal", "protein_g", "carbs_g", "fat_g", "servings"],
+  "publisher",
+  "ext_code",
+  "barcode",
+  "source",
+  "name",
+  "brand",
+  "keywords",
+  "prominence",
+  "basis",
+  "kcal",
+  "protein_g",
+  "carbs_g",
+  "fat_g",
+  "servings",
 ];
 
 function listColumns(prefix = ""): SQL {
@@ -16,7 +28,11 @@ function listColumns(prefix = ""): SQL {
 function selectBatch(batch: ImportedFood[]): SQL {
   const rows = batch.map(({ extCode, proteinG, carbsG, fatG, prominence = 0, ...food }) => ({
     ...food,
-    ...{ ext_code: extCode, protein_g: proteinG, carbs_g: carbsG, fat_g: fatG, prominence },
+    ext_code: extCode,
+    protein_g: proteinG,
+    carbs_g: carbsG,
+    fat_g: fatG,
+    prominence,
   }));
   return sql`select ${listColumns()} from jsonb_populate_recordset(null::foods, ${JSON.stringify(rows)})`;
 }
@@ -58,7 +74,7 @@ export async function dropDuplicates(batch: ImportedFood[], context: ImportConte
   });
 }
 
-export type StoreOutcome = "created" | "updated" | "unchanged" | "protected";
+type StoreOutcome = "created" | "updated" | "unchanged" | "protected";
 
 async function upsertByKey(
   db: Queryable,

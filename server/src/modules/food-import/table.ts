@@ -28,14 +28,14 @@ export interface TableLayout<Column extends string> {
   parserOptions?: Options;
 }
 
-export type TableRow<Layout> = Layout extends TableLayout<infer Column> ? Record<Column, string> : never;
-
 /** Returns the path of `fileName` in `directory`, where it may also be gzipped. */
 export function getTablePath(directory: string, fileName: string): string {
   const filePath = path.join(directory, fileName);
   const existingPath = [filePath, `${filePath}.gz`].find((candidate) => existsSync(candidate));
   if (existingPath === undefined) {
-    throw new Error(`${directory} has no file ${fileName}. Pass the directory that holds the unzipped files.`);
+    throw new Error(
+      `${directory} has no file ${fileName}. Pass the directory that holds the unzipped files.`,
+    );
   }
   return existingPath;
 }

@@ -23,7 +23,13 @@ function listVisibleFoods(db: Queryable, userId: string, condition: SQL): Promis
     foods;
   return db
     .select({
-      ...{ id, source, publisher, name, brand, barcode, servings },
+      id,
+      source,
+      publisher,
+      name,
+      brand,
+      barcode,
+      servings,
       nutrition: { basis, kcal, proteinG, carbsG, fatG },
       isPrivate: sql<boolean>`${foods.ownerId} is not null`,
       isEditable: sql<boolean>`${foods.contributedBy} is not distinct from ${userId}`,

@@ -1,6 +1,6 @@
 import type { Queryable } from "../../db/connection.ts";
 import { foodWords } from "../../db/schema/foods.ts";
-import { createSearchPage, SEARCH_PAGE_SIZE, type SearchPage } from "../search/paging.ts";
+import { createSearchPage, type SearchPage } from "../search/paging.ts";
 import type { WordAlternatives } from "../search/tsQuery.ts";
 import { type CorrectionLimits, findCorrections } from "../search/typos.ts";
 import { getWordForms, splitSearchWords } from "../search/words.ts";
@@ -9,6 +9,7 @@ import { listFoodsByIds } from "./queries.ts";
 import { type Candidate, type QueryTerm, rankCandidates } from "./ranking.ts";
 import type { Food, FoodSource } from "./schemas.ts";
 
+const MAX_MISSPELLED_MATCH_COUNT = 100;
 const LIMITS_WITHOUT_MATCHES: CorrectionLimits = { minFrequencyRatio: 10 };
 const LIMITS_WITH_MATCHES: CorrectionLimits = { minFrequencyRatio: 50, minRowCount: 50, maxEditDistance: 1 };
 
@@ -24,7 +25,7 @@ async function findTypos(db: Queryable, words: string[], matches: Candidate[]): 
   if (matches.length === 0) {
     return findCorrections(db, foodWords, words, LIMITS_WITHOUT_MATCHES);
   }
-  if (matches.length >= SEARCH_PAGE_SIZE || matches.some(({ source }) => source === "common")) {
+  if (matches.length > MAX_MISSPELLED_MATCH_COUNT || matches.some(({ source }) => source === "common")) {
     return new Map();
   }
   // A word that matched only as a prefix is unfinished, not misspelled.

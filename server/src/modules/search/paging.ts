@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createTextSchema } from "../../http/fields.ts";
 
-export const SEARCH_PAGE_SIZE = 20;
+const SEARCH_PAGE_SIZE = 20;
 const MAX_PAGE = 50;
 
 export const searchQuerySchema = z.object({

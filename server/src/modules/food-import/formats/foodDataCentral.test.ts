@@ -13,12 +13,22 @@ const FOOD_ROW = {
   publication_date: "2024-01-01",
 };
 const PRODUCT_ROW = {
-  ...{ fdc_id: 1, gtin_upc: "", brand_owner: "Test Foods, Inc.", brand_name: "" },
-  ...{ serving_size: "28.0", serving_size_unit: "GRM", household_serving_fulltext: "1 ONZ" },
+  fdc_id: 1,
+  gtin_upc: "",
+  brand_owner: "Test Foods, Inc.",
+  brand_name: "",
+  serving_size: "28.0",
+  serving_size_unit: "GRM",
+  household_serving_fulltext: "1 ONZ",
 };
 const PORTION_ROW = {
-  ...{ fdc_id: 1, seq_num: 1, amount: "", measure_unit_id: 9999 },
-  ...{ portion_description: "", modifier: "", gram_weight: 240 },
+  fdc_id: 1,
+  seq_num: 1,
+  amount: "",
+  measure_unit_id: 9999,
+  portion_description: "",
+  modifier: "",
+  gram_weight: 240,
 };
 const AMOUNTS = { 1008: 400, 1003: 10, 1004: 20, 1005: 45 };
 

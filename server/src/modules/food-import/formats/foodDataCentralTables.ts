@@ -12,8 +12,13 @@ const GENERIC_DATA_TYPES = ["survey_fndds_food", "foundation_food"];
 const COLUMNS_BY_TABLE = {
   food: ["fdc_id", "data_type", "description", "publication_date"],
   branded_food: [
-    ...["fdc_id", "gtin_upc", "brand_owner", "brand_name"],
-    ...["serving_size", "serving_size_unit", "household_serving_fulltext"],
+    "fdc_id",
+    "gtin_upc",
+    "brand_owner",
+    "brand_name",
+    "serving_size",
+    "serving_size_unit",
+    "household_serving_fulltext",
   ],
   food_portion: [
     "fdc_id",

@@ -10,15 +10,15 @@ const user = await server.createUser();
 function buildRow(overrides: object = {}) {
   const id = randomUUID().slice(0, 8);
   return {
-    ...{ menu_item_id: id, restaurant: "Test Cantina", item_name: `Burrito ${id}` },
-    ...{
-      serving_size: "",
-      serving_size_unit: "",
-      calories: 1070,
-      total_fat: 40,
-      carbohydrates: 120,
-      protein: 55,
-    },
+    menu_item_id: id,
+    restaurant: "Test Cantina",
+    item_name: `Burrito ${id}`,
+    serving_size: "",
+    serving_size_unit: "",
+    calories: 1070,
+    total_fat: 40,
+    carbohydrates: 120,
+    protein: 55,
     ...overrides,
   };
 }

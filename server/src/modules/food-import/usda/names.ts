@@ -44,7 +44,7 @@ const BRAND_WORD = String.raw`(?!(?:ARA|BBQ|DHA|NFS|NLEA|RTE|USDA?)\b)(?:Mc)?[A-
 const BRAND_WORD_PATTERN = new RegExp(String.raw`\b${BRAND_WORD}`);
 const LEADING_BRAND_PATTERN = new RegExp(String.raw`^${BRAND_WORD}(?: [A-Z'.&-]+(?= |$))*(?= |$)`);
 
-export interface ParsedDescription {
+interface ParsedDescription {
   name: string;
   brand: string;
   /** The catalogue section that was removed from the name. */
