@@ -1,9 +1,28 @@
 const NUMBER_WORDS: Record<string, number> = {
-  one: 1, two: 2, three: 3, four: 4, five: 5, six: 6, seven: 7, eight: 8, nine: 9, ten: 10,
-  eleven: 11, twelve: 12, fifteen: 15, eighteen: 18, twenty: 20, thirty: 30, forty: 40, sixty: 60,
+  one: 1,
+  two: 2,
+  three: 3,
+  four: 4,
+  five: 5,
+  six: 6,
+  seven: 7,
+  eight: 8,
+  nine: 9,
+  ten: 10,
+  eleven: 11,
+  twelve: 12,
+  fifteen: 15,
+  eighteen: 18,
+  twenty: 20,
+  thirty: 30,
+  forty: 40,
+  sixty: 60,
 };
 const NUMBER_WORD = `(${Object.keys(NUMBER_WORDS).join("|")})`;
-const NUMBER_IN_WORDS = new RegExp(`\\b(?:(twenty|thirty|forty)[- ])?${NUMBER_WORD}\\b(?![- ](?:arm|leg))`, "g");
+const NUMBER_IN_WORDS = new RegExp(
+  `\\b(?:(twenty|thirty|forty)[- ])?${NUMBER_WORD}\\b(?![- ](?:arm|leg))`,
+  "g",
+);
 
 /** Applied in order, so that later patterns see one spelling of each symbol and unit. */
 const SPELLINGS: [RegExp, string][] = [
@@ -53,7 +72,8 @@ export interface Intervals {
 const WORK_AND_REST = new RegExp(`${TIME} (?:of )?(?:on|work)[\\s/,:;-]+${TIME} (?:of )?(?:off|rest)\\b`);
 const EVERY_INTERVAL = new RegExp(`\\bevery ${TIME}|\\be(\\d+)mo?m`);
 const EVERY_MINUTE = /\be(?:motm|mom)|\b(?:every|on the) min(?:ute)?\b/;
-const ROUND_COUNT = /(?:^|mom|min|sec|off|rest|:\d\d)[ :,]*x ?(\d+)\b(?! min|'|:\d)|\b(\d+) (?:rounds|sets|intervals)\b|^(\d+) ?x\b/m;
+const ROUND_COUNT =
+  /(?:^|mom|min|sec|off|rest|:\d\d)[ :,]*x ?(\d+)\b(?! min|'|:\d)|\b(\d+) (?:rounds|sets|intervals)\b|^(\d+) ?x\b/m;
 
 /** Finds the repeating clock of an EMOM, a Tabata or other work and rest intervals in normalized text. */
 export function findIntervals(normalizedText: string): Intervals | null {

@@ -11,7 +11,11 @@ const PLURAL_ENDINGS: [RegExp, string][] = [
 type MovementIndex = Map<string, Movement>;
 
 function splitWords(text: string): string[] {
-  const words = text.toLowerCase().replaceAll("'", "").match(/[a-z][a-z0-9]*|\d+|&/g) ?? [];
+  const words =
+    text
+      .toLowerCase()
+      .replaceAll("'", "")
+      .match(/[a-z][a-z0-9]*|\d+|&/g) ?? [];
   return words.map((word) => WORD_SPELLINGS.get(word) ?? word);
 }
 
@@ -43,11 +47,17 @@ function matchLongestName(
 /** The movements that normalized text prescribes, once each and in order. A word belongs to at most one of them. */
 export function findMovements(normalizedText: string, movements: Movement[]): Movement[] {
   const movementIndex = createIndex(movements);
-  const prescribedText = NON_MOVEMENT_PATTERNS.reduce((text, pattern) => text.replace(pattern, "\n"), normalizedText);
+  const prescribedText = NON_MOVEMENT_PATTERNS.reduce(
+    (text, pattern) => text.replace(pattern, "\n"),
+    normalizedText,
+  );
   const foundMovements = new Set<Movement>();
   for (const words of prescribedText.split(/[\n,.:;()+/]| - /).map(splitWords)) {
-    for (let index = 0; index < words.length; ) {
-      const { movement, wordCount } = matchLongestName(words.slice(index, index + MAX_NAME_WORD_COUNT), movementIndex);
+    for (let index = 0; index < words.length;) {
+      const { movement, wordCount } = matchLongestName(
+        words.slice(index, index + MAX_NAME_WORD_COUNT),
+        movementIndex,
+      );
       if (movement) {
         foundMovements.add(movement);
       }

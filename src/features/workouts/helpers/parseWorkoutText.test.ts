@@ -1,18 +1,19 @@
-import { z } from "zod";
 import { zMovement } from "@/services/api/generated/zod.gen";
 import catalogue from "../../../../server/seeds/movements.json";
 import { parseWorkoutText } from "./parseWorkoutText";
 
-const MOVEMENTS = z
-  .array(zMovement)
-  .parse(catalogue.map((movement) => ({ isBarbellLift: false, ...movement })));
+const MOVEMENTS = zMovement.array().parse(catalogue);
 
 function parseText(text: string) {
   return parseWorkoutText(text, MOVEMENTS);
 }
 
 test("reads every field of a pasted workout", () => {
-  expect(parseText("For time, 12 min cap\r\n30 cal row\r\n30 wall balls 20/14\r\n20 T2B\r\n10 power cleans 135/95")).toEqual({
+  expect(
+    parseText(
+      "For time, 12 min cap\r\n30 cal row\r\n30 wall balls 20/14\r\n20 T2B\r\n10 power cleans 135/95",
+    ),
+  ).toEqual({
     scoring: "time",
     movements: ["Row", "Wall ball", "Toes-to-bar", "Power clean"],
     timeCapS: 720,
@@ -22,7 +23,13 @@ test("reads every field of a pasted workout", () => {
 });
 
 test.each(["", "Team session with the morning class", "constructor (*+"])("fills nothing from %j", (text) => {
-  expect(parseText(text)).toEqual({ scoring: null, movements: [], timeCapS: null, durationS: null, repUnit: null });
+  expect(parseText(text)).toEqual({
+    scoring: null,
+    movements: [],
+    timeCapS: null,
+    durationS: null,
+    repUnit: null,
+  });
 });
 
 test.each([
@@ -59,7 +66,10 @@ test.each([
 test.each([
   ["10 hang power cleans", ["Hang power clean"]],
   ["5 power cleans, 5 cleans", ["Power clean", "Clean"]],
-  ["HSPU + DUs + c2b + KBS", ["Handstand push-up", "Double-under", "Chest-to-bar pull-up", "Kettlebell swing"]],
+  [
+    "HSPU + DUs + c2b + KBS",
+    ["Handstand push-up", "Double-under", "Chest-to-bar pull-up", "Kettlebell swing"],
+  ],
   ["20Pullups\n20 pull ups\n20 Pull-Ups", ["Pull-up"]],
   ["12 DB snatches, 8 push presses, 2 farmer’s carries", ["Dumbbell snatch", "Push press", "Farmer's carry"]],
   ["3 C&J", ["Clean and jerk"]],

@@ -32,11 +32,15 @@ function getOnlyValue<Value>(values: Value[]): Value | null {
 }
 
 function matchTable<Value extends string>(text: string, table: PatternTable<Value>): Value[] {
-  return (Object.keys(table) as Value[]).filter((value) => table[value]?.some((pattern) => pattern.test(text)));
+  return (Object.keys(table) as Value[]).filter((value) =>
+    table[value]?.some((pattern) => pattern.test(text)),
+  );
 }
 
 function matchTimes(text: string, patterns: RegExp[]): number[] {
-  return patterns.flatMap((pattern) => [...text.matchAll(pattern)].map(([, timeText = ""]) => parseSeconds(timeText)));
+  return patterns.flatMap((pattern) =>
+    [...text.matchAll(pattern)].map(([, timeText = ""]) => parseSeconds(timeText)),
+  );
 }
 
 function getOnlyValidTime(timesS: number[]): number | null {

@@ -21,9 +21,17 @@ function createScoreTable(prefix: string): PatternTable<Scoring> {
 export const SCORING_TABLES: PatternTable<Scoring>[] = [
   createScoreTable("score ?(?:is|[:=-])"),
   {
-    time: [/(?<!\bnot )\bfor (?:total )?time\b/, /(?:\b|\d)rft\b/, /\bafap\b/, /\bas fast as (?:possible|you can)\b/],
+    time: [
+      /(?<!\bnot )\bfor (?:total )?time\b/,
+      /(?:\b|\d)rft\b/,
+      /\bafap\b/,
+      /\bas fast as (?:possible|you can)\b/,
+    ],
     rounds_reps: [/(?:\b|\d)amrap/, /\b(?:as|how) many rounds\b/, /\b(?:for|max) rounds\b/],
-    reps: [/\bfor (?:max |total )?(?:reps|cals?|calories|distance|meters|metres)\b/, /\b(?:as|how) many reps\b/],
+    reps: [
+      /\bfor (?:max |total )?(?:reps|cals?|calories|distance|meters|metres)\b/,
+      /\b(?:as|how) many reps\b/,
+    ],
     load: [/\bfor (?:max |total )?(?:load|weight)\b/],
     pass_fail: [/\bpass ?(?:\/|or|-) ?fail\b/, /\bfor (?:completion|quality)\b/, /\bnot for time\b/],
   },
@@ -42,7 +50,10 @@ export const SCORING_TABLES: PatternTable<Scoring>[] = [
 export const FORMAT_TABLE: PatternTable<Scoring> = {
   time: [/\b(?:time ?cap|cap|tc)\b/, /\bchipper\b/],
   rounds_reps: [/\bdeath by\b/],
-  reps: [/\btabata\b/, /^(?:.* min:? )?max (?:effort|reps?|set|cals?|calories|distance|meters|metres|unbroken)\b/m],
+  reps: [
+    /\btabata\b/,
+    /^(?:.* min:? )?max (?:effort|reps?|set|cals?|calories|distance|meters|metres|unbroken)\b/m,
+  ],
 };
 
 export const REP_UNIT_TABLE: PatternTable<RepUnit> = {
