@@ -54,6 +54,10 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

@@ -9,3 +9,7 @@ jest.mock("react-native-keyboard-controller", () =>
 );
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock("expo-audio", () => {
+  const player = { seekTo: jest.fn(async () => undefined), play: jest.fn() };
+  return { useAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => undefined) };
+});

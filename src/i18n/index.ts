@@ -15,6 +15,7 @@ import { scanner } from "./en/scanner";
 import { settings } from "./en/settings";
 import { squads } from "./en/squads";
 import { sync } from "./en/sync";
+import { timer } from "./en/timer";
 import { training } from "./en/training";
 import { workouts } from "./en/workouts";
 
@@ -34,6 +35,7 @@ const translation = {
   settings,
   squads,
   sync,
+  timer,
   training,
   validation,
   workouts,

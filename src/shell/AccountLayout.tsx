@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { OnboardingScreen } from "@/features/auth/screens/OnboardingScreen";
+import { TimerProvider } from "@/features/timer/components/TimerProvider";
 import { useAccount } from "@/services/api/account";
 import { useSessionStore } from "@/services/session/sessionStore";
 import { ErrorState } from "@/shared/components/ErrorState";
@@ -57,7 +58,9 @@ export function AccountLayout(): ReactNode {
   const userId = useSessionStore((state) => state.session?.userId);
   return userId === undefined ? null : (
     <UserDataProvider key={userId} userId={userId}>
-      <AccountNavigator />
+      <TimerProvider userId={userId}>
+        <AccountNavigator />
+      </TimerProvider>
     </UserDataProvider>
   );
 }

@@ -1,7 +1,8 @@
-import { Tabs } from "expo-router/js-tabs";
+import { BottomTabBar, Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TimerBar } from "@/features/timer/components/TimerBar";
 import { Icon } from "@/shared/components/Icon";
 import { useTheme } from "@/shared/theme/useTheme";
 
@@ -21,6 +22,12 @@ export function TabsLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tabs
+      tabBar={(props) => (
+        <>
+          <TimerBar />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.onSurface,
