@@ -40,7 +40,8 @@ export interface WorkoutHistory extends RowList<"result"> {
 export function useWorkoutHistory(workoutId: string): WorkoutHistory {
   const { rows, query } = useWorkoutResults(workoutId);
   const isWorkoutUnsynced = useIsUnsynced(workoutId);
-  const logQuery = useLogResults().query;
+  // Only read: enabling it would refetch every loaded page of the Log.
+  const logQuery = useRows("result", {}, { isEssential: true, isEnabled: false }).query;
   const resultsWithRecords = useResultsWithRecords(rows);
 
   const { fetchNextPage } = query;
