@@ -41,6 +41,11 @@ function drawBrand(random: Random, brandCount: number, suffixes: string[]): stri
   return getProperName(brandCount + brandIndex) + (suffixes[brandIndex % suffixes.length] ?? "");
 }
 
+/** Only a grocery item has its barcode, so that of any other index is unknown. */
+export function getBarcode(foodIndex: number): string {
+  return String(4_000_000_000_000 + foodIndex * 7919);
+}
+
 /** Of 143 foods, 110 are grocery items, 28 are restaurant items and 5 are common foods, as 550, 140 and 25 thousand are. */
 function drawIdentity(random: Random, template: FoodTemplate, foodIndex: number): Row {
   const position = foodIndex % 143;
@@ -49,7 +54,7 @@ function drawIdentity(random: Random, template: FoodTemplate, foodIndex: number)
       source: "grocery",
       name: drawProductName(random, template),
       brand: drawBrand(random, 30_000, BRAND_SUFFIXES),
-      barcode: String(4_000_000_000_000 + foodIndex * 7919),
+      barcode: getBarcode(foodIndex),
     };
   }
   if (position < 138) {

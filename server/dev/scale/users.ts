@@ -7,7 +7,7 @@ import { type Sizes, TRACKING_USER_INTERVAL, VETERAN_USER_INDEX } from "./sizes.
 import { drawZipfIndex, getProperName } from "./words.ts";
 
 /** No identity provider has this address, so no one can sign in as a generated user. */
-const GENERATED_ISSUER = "https://scale.invalid";
+export const GENERATED_ISSUER = "https://scale.invalid";
 const MAX_SQUAD_SIZE = 50;
 
 export function isFemale(userIndex: number): boolean {

@@ -1,4 +1,4 @@
-import { and, between, eq, lt, type SQL, sql } from "drizzle-orm";
+import { and, between, type Column, eq, lt, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { bestResults } from "../../db/schema/rankings.ts";
 import type { WorkoutRow } from "../../db/schema/workouts.ts";
@@ -47,10 +47,10 @@ export async function authorizeLeaderboard(
   return { workout, sex, age, rx, squadId: squad.id };
 }
 
-function isInAgeBracket(ageBracket: AgeBracket): SQL {
+export function isInAgeBracket(birthYear: Column, ageBracket: AgeBracket): SQL {
   const [minAge, maxAge] = AGE_RANGES[ageBracket];
   const currentYear = getCurrentYear();
-  return between(bestResults.birthYear, currentYear - maxAge, currentYear - minAge);
+  return between(birthYear, currentYear - maxAge, currentYear - minAge);
 }
 
 /** The condition on `best_results`. Every column in it is part of the leaderboard index. */
@@ -58,7 +58,7 @@ export function isOnLeaderboard({ workout, sex, age, rx, squadId }: LeaderboardS
   return and(
     eq(bestResults.workoutId, workout.id),
     sex && eq(bestResults.sex, sex),
-    age && isInAgeBracket(age),
+    age && isInAgeBracket(bestResults.birthYear, age),
     rx ? lt(bestResults.sortKey, MIN_SCALED_SORT_KEY) : undefined,
     squadId === undefined
       ? undefined
