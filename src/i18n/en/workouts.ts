@@ -1,7 +1,6 @@
 export const workouts = {
   create: "Create workout",
   createShort: "Create",
-  edit: "Edit workout",
   detailTitle: "Workout",
   pickerTitle: "Pick a workout",
   search: "Search workouts",

@@ -14,6 +14,7 @@ test.each<[WorkoutSearch, string[]]>([
   [{ q: "CHIP zoes" }, ["Frantic Zoë's chipper"]],
   [{ q: "5x5 squats" }, ["Back squat 5×5"]],
   [{ q: "pullups" }, ["Fran"]],
+  [{ q: "pull ups" }, ["Fran"]],
   [{ q: "t2b" }, ["Frantic Zoë's chipper"]],
   [{ q: "%" }, []],
   [{ q: "fran", benchmark: true }, ["Fran"]],
