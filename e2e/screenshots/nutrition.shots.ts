@@ -92,6 +92,7 @@ test("a year of meals", async ({ page }) => {
   await chooseOption(page, "90 days");
   await chooseOption(page, "Carbs");
   await page.getByRole("img", { name: /last 90 days/ }).click();
+  await expect(getText(page, /^(Training day|Rest day|Nothing logged)$/)).toBeVisible();
   await captureScreen(page, "trends-90-days-selected");
 
   await getText(page, /^Averages count only/).scrollIntoViewIfNeeded();
