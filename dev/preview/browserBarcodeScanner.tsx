@@ -52,7 +52,7 @@ function BrowserBarcodeCamera({ onScan }: BarcodeCameraProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { position: "absolute", top: 72, left: spacing.lg, right: spacing.lg, zIndex: 1 },
+  controls: { position: "absolute", top: spacing.sm, left: spacing.lg, right: spacing.lg, zIndex: 1 },
 });
 
 export const browserBarcodeScanner: BarcodeScanner = {

@@ -44,7 +44,7 @@ export const foods = {
   missingEntry: "This entry no longer exists",
   quickAdd: "Quick add",
   optionalName: "Name (optional)",
-  kcalHint: "Or leave it, and it's worked out from the macros.",
+  kcalHint: "Follows the macros until you type your own.",
   createFood: "Create food",
   addProduct: "Add this product",
   editFood: "Edit food",

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { LineChart, type lineDataItem } from "react-native-gifted-charts";
-import { spacing, typography } from "../theme/tokens";
+import { spacing } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
+import { getAxisProps } from "./axisProps";
 import type { PlottedPoint } from "./timeSeriesModel";
 
 /** Space to the left and right of the line, so that its first and last dots are not clipped. */
@@ -47,16 +48,13 @@ export function TimeSeriesPlot({
   });
   return (
     <LineChart
+      {...getAxisProps({ width: width + PLOT_INSET * 2, height, valueLabels, valueLabelWidth }, colors)}
       data={data}
-      width={width + PLOT_INSET * 2}
-      height={height}
       maxValue={MAX_VALUE}
-      noOfSections={valueLabels.length - 1}
       initialSpacing={PLOT_INSET + firstX * width}
       endSpacing={PLOT_INSET}
       // The library closes the area at this spacing times the number of gaps, so it has to be their mean.
       spacing={((lastX - firstX) * width) / Math.max(points.length - 1, 1)}
-      disableScroll
       areaChart
       color={colors.onSurface}
       thickness={2}
@@ -65,18 +63,6 @@ export function TimeSeriesPlot({
       startOpacity={0.08}
       endOpacity={0.02}
       dataPointsRadius={LARGE_DOT_RADIUS}
-      rulesType="solid"
-      rulesColor={colors.outlineVariant}
-      rulesLength={width + PLOT_INSET * 2}
-      xAxisLength={width + PLOT_INSET * 2}
-      xAxisColor={colors.outlineVariant}
-      xAxisLabelsHeight={0}
-      yAxisExtraHeight={spacing.md}
-      yAxisThickness={0}
-      yAxisLabelTexts={valueLabels}
-      yAxisLabelWidth={valueLabelWidth}
-      yAxisLabelContainerStyle={{ justifyContent: "flex-start" }}
-      yAxisTextStyle={[typography.axisLabel, { color: colors.onSurfaceVariant }]}
     />
   );
 }

@@ -49,7 +49,9 @@ export function Chip({
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: { maxWidth: "100%", minHeight: size.touchTarget, justifyContent: "center" },
   chip: {
+    minWidth: size.touchTarget,
     minHeight: 36,
+    justifyContent: "center",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,

@@ -33,11 +33,16 @@ export function computePortion(nutrition: Nutrition, amount: Amount): Macros & P
 }
 
 /** The user's last amount of the food, else its usual serving, else 100 g or 100 ml. */
-export function getDefaultAmount({ lastAmount, servings: [serving], nutrition }: Food): Amount {
-  return (
-    lastAmount ??
-    (serving ? { quantity: 1, unit: "serving", serving } : { quantity: 100, unit: getBaseUnit(nutrition) })
-  );
+export function getDefaultAmount({ lastAmount, servings, nutrition }: Food): Amount {
+  if (lastAmount) {
+    // The serving's size may have been corrected since.
+    const serving = servings.find(({ label }) => label === lastAmount.serving?.label);
+    return serving ? { ...lastAmount, serving } : lastAmount;
+  }
+  const [serving] = servings;
+  return serving
+    ? { quantity: 1, unit: "serving", serving }
+    : { quantity: 100, unit: getBaseUnit(nutrition) };
 }
 
 /** "50 g", "1 cup (156 g)", "2 × slice (56 g)" or "1 burrito". */

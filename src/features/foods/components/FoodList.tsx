@@ -15,6 +15,7 @@ import { getDefaultAmount } from "@/shared/food/portion";
 import { useAddEntries } from "@/shared/food/useAddEntries";
 import { usePreparePortion } from "@/shared/food/usePreparePortion";
 import { spacing } from "@/shared/theme/tokens";
+import { hideToast } from "@/shared/toastStore";
 import { getEntryContent } from "../helpers/describeFood";
 import { matchFoods } from "../helpers/matchFoods";
 import { useStableOrder } from "../hooks/useStableOrder";
@@ -55,7 +56,13 @@ export const FoodList = memo(function FoodList({
 
   function openPortion(food: Food): void {
     Keyboard.dismiss();
+    hideToast();
     router.push(preparePortion(food));
+  }
+
+  function addFood(food: Food): void {
+    Keyboard.dismiss();
+    addEntries([getEntryContent(food, getDefaultAmount(food))]);
   }
 
   function getSections(): Section<Food>[] {
@@ -85,6 +92,7 @@ export const FoodList = memo(function FoodList({
     : t("foods.noMatchMessage", { query: searchText });
   return (
     <SectionList
+      // A new search starts at the top of its results.
       key={`${source}/${searchText}`}
       query={isSearching && !isShowingFallback ? search : recent.query}
       sections={getSections()}
@@ -94,7 +102,7 @@ export const FoodList = memo(function FoodList({
           food={food}
           entryCount={mealEntries.filter((entry) => entry.foodId === food.id).length}
           onOpen={() => openPortion(food)}
-          onAdd={() => addEntries([getEntryContent(food, getDefaultAmount(food))])}
+          onAdd={() => addFood(food)}
         />
       )}
       header={

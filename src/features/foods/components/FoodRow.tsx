@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Food } from "@/services/api/generated";
+import { Icon } from "@/shared/components/Icon";
 import { IconButton } from "@/shared/components/IconButton";
 import { ListRow } from "@/shared/components/ListRow";
 import { Row } from "@/shared/components/Stack";
-import { Icon } from "@/shared/components/Icon";
 import { Text } from "@/shared/components/Text";
 import { MacroLine } from "@/shared/food/MacroLine";
 import { computePortion, formatAmount, getDefaultAmount } from "@/shared/food/portion";
@@ -29,12 +29,7 @@ export function FoodRow({ food, entryCount, onOpen, onAdd }: FoodRowProps): Reac
     <ListRow
       title={food.name}
       subtitle={
-        <>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-            {[food.brand, amountText].filter(Boolean).join(" · ")}
-          </Text>
-          <MacroLine detail={kcalText} macros={portion} />
-        </>
+        <MacroLine detail={[food.brand, amountText, kcalText].filter(Boolean).join(" · ")} macros={portion} />
       }
       trailing={
         entryCount > 0 ? (

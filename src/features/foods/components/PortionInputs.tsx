@@ -10,7 +10,7 @@ import { Text } from "@/shared/components/Text";
 import { getMealOptions } from "@/shared/food/meals";
 import { computePortion, formatAmount, type PortionUnit } from "@/shared/food/portion";
 import { ChoiceField } from "@/shared/forms/ChoiceField";
-import { radius, spacing, typography } from "@/shared/theme/tokens";
+import { radius, size, spacing, typography } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
 import { convertQuantity, parseAmount, stepQuantity } from "../helpers/portionForm";
 import type { PortionForm } from "../hooks/usePortionForm";
@@ -94,5 +94,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
   },
   invalid: { borderColor: colors.danger },
-  input: { ...typography.scoreMedium, minHeight: 44, textAlign: "center" },
+  input: { ...typography.scoreMedium, minHeight: size.touchTarget, textAlign: "center" },
 }));

@@ -33,14 +33,14 @@ function KcalTotal(total: MacroTotal): ReactElement {
         {progress && (
           <Text
             variant={progress.isOver ? "captionStrong" : "caption"}
-            color={progress.isOver ? "danger" : "onSurfaceVariant"}
+            color={progress.isOver ? "warning" : "onSurfaceVariant"}
           >
             {progress.remainderText}
           </Text>
         )}
       </Row>
       {progress && (
-        <ProgressBar fraction={progress.fraction} color={progress.isOver ? "danger" : "primary"} />
+        <ProgressBar fraction={progress.fraction} color={progress.isOver ? "warning" : "primary"} />
       )}
     </Column>
   );
@@ -56,7 +56,7 @@ function GramTotal(total: MacroTotal): ReactElement {
         {t(`nutrition.macros.${name}`)}
       </Text>
       <Row isWrapping align="baseline" style={styles.macroValue}>
-        <Text variant="score">{formatNumber(total.value, 1)}</Text>
+        <Text variant={progress ? "scoreSmall" : "score"}>{formatNumber(total.value, 1)}</Text>
         <Text variant="caption" color="onSurfaceVariant">
           {formatTargetUnit(total)}
         </Text>

@@ -1,20 +1,24 @@
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { BarChart } from "react-native-gifted-charts";
 import type { DailyTotals } from "@/services/api/generated";
+import { getAxisProps } from "@/shared/charts/axisProps";
 import { computeValueTicks } from "@/shared/charts/valueAxis";
 import { Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
-import { spacing, typography } from "@/shared/theme/tokens";
+import { spacing } from "@/shared/theme/tokens";
 import { useTheme } from "@/shared/theme/useTheme";
 import { formatDate } from "@/utils/dates";
 import type { MacroName } from "@/utils/macros";
 import { formatNumber } from "@/utils/numbers";
 
 const PLOT_HEIGHT = 160;
-const AXIS_WIDTH = 40;
+const VALUE_LABEL_WIDTH = 44;
 const MAX_SECTION_COUNT = 5;
-const BAR_SHARE = 0.7;
+/** The share of a day's width that is the gap after its bar. */
+const GAP_SHARE = 0.3;
+const MAX_DAY_COUNT_FOR_WEEKDAYS = 7;
 
 interface TrendPlotProps {
   days: DailyTotals[];
@@ -24,84 +28,77 @@ interface TrendPlotProps {
   onSelect: (date: string) => void;
 }
 
-/** One bar for each day, and the target as a dashed line. */
+/** A weekday below each bar of a week, or the first, middle and last date of a longer period. */
+function DateLabels({ days, barWidth }: { days: DailyTotals[]; barWidth: number }): ReactElement {
+  const hasWeekdays = days.length <= MAX_DAY_COUNT_FOR_WEEKDAYS;
+  const labeledIndexes = [0, Math.floor(days.length / 2), days.length - 1];
+  const labeledDays = days.filter((_day, index) => hasWeekdays || labeledIndexes.includes(index));
+  return (
+    <Row justify="space-between">
+      {labeledDays.map(({ date }) => (
+        <Text
+          key={date}
+          variant="axisLabel"
+          color="onSurfaceVariant"
+          isCentered
+          maxFontSizeMultiplier={1.2}
+          style={hasWeekdays && { minWidth: barWidth }}
+        >
+          {formatDate(date, hasWeekdays ? "weekdayInitial" : "monthDay")}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+/** One bar for each day, and the target as a line. The whole plot takes a tap, because 90 bars are too narrow to hit. */
 export function TrendPlot({ days, macroName, target, getBarColor, onSelect }: TrendPlotProps): ReactElement {
   const { colors } = useTheme();
-  const axisWidth = AXIS_WIDTH * useWindowDimensions().fontScale;
+  const valueLabelWidth = VALUE_LABEL_WIDTH * useWindowDimensions().fontScale;
   const [containerWidth, setContainerWidth] = useState(0);
-  const plotWidth = containerWidth - axisWidth;
-  const dayWidth = plotWidth / days.length;
-  const gapWidth = dayWidth * (1 - BAR_SHARE);
-  const ticks = computeValueTicks(
-    [0, target ?? 0, ...days.map((day) => day[macroName])],
-    "integer",
-    MAX_SECTION_COUNT,
-  );
-  const labeledDays = days.length <= 7 ? days : [days[0], days[Math.floor(days.length / 2)], days.at(-1)];
-
-  function selectDayAt(x: number): void {
-    const day = days[Math.floor((x - axisWidth) / dayWidth)];
-    if (day) {
-      onSelect(day.date);
-    }
-  }
+  const width = Math.max(containerWidth - valueLabelWidth, 0);
+  const dayWidth = width / (days.length - GAP_SHARE);
+  const gapWidth = dayWidth * GAP_SHARE;
+  const barWidth = dayWidth - gapWidth;
+  const values = days.map((day) => day[macroName]);
+  const ticks = computeValueTicks([0, target ?? 0, ...values], "integer", MAX_SECTION_COUNT);
+  const valueLabels = ticks.map((tick) => formatNumber(tick));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(spacing.sm)
+    .onStart(({ x }) => {
+      const day = days[Math.floor((x - valueLabelWidth + gapWidth / 2) / dayWidth)];
+      if (day) {
+        onSelect(day.date);
+      }
+    });
 
   return (
-    <View onLayout={(event) => setContainerWidth(event.nativeEvent.layout.width)}>
-      {/* The whole plot takes the touch, because 90 bars are each too narrow for a finger. */}
-      <View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={({ nativeEvent }) => selectDayAt(nativeEvent.locationX)}
-        style={{ height: PLOT_HEIGHT + spacing.lg, pointerEvents: "box-only" }}
-      >
-        {plotWidth > 0 && (
-          <BarChart
-            data={days.map((day) => ({ value: day[macroName], frontColor: getBarColor(day) }))}
-            width={plotWidth}
-            height={PLOT_HEIGHT}
-            maxValue={ticks.at(-1)}
-            noOfSections={ticks.length - 1}
-            barWidth={dayWidth * BAR_SHARE}
-            spacing={gapWidth}
-            initialSpacing={gapWidth / 2}
-            endSpacing={0}
-            barBorderTopLeftRadius={dayWidth / 6}
-            barBorderTopRightRadius={dayWidth / 6}
-            disableScroll
-            disablePress
-            rulesType="solid"
-            rulesColor={colors.outlineVariant}
-            rulesLength={plotWidth}
-            xAxisLength={plotWidth}
-            xAxisColor={colors.outlineVariant}
-            xAxisLabelsHeight={0}
-            yAxisThickness={0}
-            yAxisLabelTexts={ticks.map((tick) => formatNumber(tick))}
-            yAxisLabelWidth={axisWidth}
-            yAxisLabelContainerStyle={{ alignItems: "flex-start" }}
-            yAxisTextStyle={[typography.axisLabel, { color: colors.onSurfaceVariant }]}
-            showReferenceLine1={target !== null}
-            referenceLine1Position={target ?? 0}
-            referenceLine1Config={{
-              color: colors.accent,
-              thickness: 2,
-              width: plotWidth,
-              dashWidth: 5,
-              dashGap: 4,
-            }}
-          />
-        )}
+    <GestureDetector gesture={tap} touchAction="pan-y">
+      <View onLayout={(event) => setContainerWidth(event.nativeEvent.layout.width)}>
+        <View style={{ height: PLOT_HEIGHT + spacing.xl, pointerEvents: "none" }}>
+          {width > 0 && (
+            <BarChart
+              {...getAxisProps({ width, height: PLOT_HEIGHT, valueLabels, valueLabelWidth }, colors)}
+              data={days.map((day) => ({ value: day[macroName], frontColor: getBarColor(day) }))}
+              maxValue={ticks.at(-1)}
+              barWidth={barWidth}
+              spacing={gapWidth}
+              initialSpacing={0}
+              endSpacing={0}
+              barBorderTopLeftRadius={barWidth / 4}
+              barBorderTopRightRadius={barWidth / 4}
+              disablePress
+              showReferenceLine1={target !== null}
+              referenceLine1Position={target ?? 0}
+              referenceLine1Config={{ type: "solid", color: colors.accent, thickness: 2, width }}
+            />
+          )}
+        </View>
+        <View style={{ marginLeft: valueLabelWidth }}>
+          <DateLabels days={days} barWidth={barWidth} />
+        </View>
       </View>
-      <Row justify={days.length <= 7 ? "space-around" : "space-between"} style={{ marginLeft: axisWidth }}>
-        {labeledDays.map(
-          (day) =>
-            day && (
-              <Text key={day.date} variant="axisLabel" color="onSurfaceVariant" maxFontSizeMultiplier={1.2}>
-                {formatDate(day.date, days.length <= 7 ? "weekdayInitial" : "monthDay")}
-              </Text>
-            ),
-        )}
-      </Row>
-    </View>
+    </GestureDetector>
   );
 }

@@ -20,6 +20,7 @@ export function WeekStrip({ selectedDate, loggedDates, onSelect }: WeekStripProp
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    // Translation counts from activation, so after a short flick only the velocity has a direction.
     .onEnd(({ velocityX, translationX }) =>
       onSelect(addCalendarDays(selectedDate, (translationX || velocityX) > 0 ? -7 : 7)),
     );

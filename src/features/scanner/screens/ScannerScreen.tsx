@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   status: { flexGrow: 1, justifyContent: "center" },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: "48%" },
 });

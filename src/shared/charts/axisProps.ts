@@ -1,0 +1,36 @@
+import type { BarChartPropsType, LineChartPropsType } from "react-native-gifted-charts";
+import type { Colors } from "../theme/colors";
+import { spacing, typography } from "../theme/tokens";
+
+interface AxisLayout {
+  width: number;
+  height: number;
+  /** From the bottom of the axis to its top. */
+  valueLabels: string[];
+  valueLabelWidth: number;
+}
+
+/** The size, rules and value labels that line and bar charts have in common. */
+export function getAxisProps(
+  { width, height, valueLabels, valueLabelWidth }: AxisLayout,
+  colors: Colors,
+): BarChartPropsType & LineChartPropsType {
+  return {
+    width,
+    height,
+    noOfSections: valueLabels.length - 1,
+    disableScroll: true,
+    rulesType: "solid",
+    rulesColor: colors.outlineVariant,
+    rulesLength: width,
+    xAxisLength: width,
+    xAxisColor: colors.outlineVariant,
+    xAxisLabelsHeight: 0,
+    yAxisExtraHeight: spacing.md,
+    yAxisThickness: 0,
+    yAxisLabelTexts: valueLabels,
+    yAxisLabelWidth: valueLabelWidth,
+    yAxisLabelContainerStyle: { justifyContent: "flex-start" },
+    yAxisTextStyle: [typography.axisLabel, { color: colors.onSurfaceVariant }],
+  };
+}
