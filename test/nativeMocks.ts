@@ -11,5 +11,5 @@ jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").
 jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock("expo-audio", () => {
   const player = { seekTo: jest.fn(async () => undefined), play: jest.fn() };
-  return { useAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => undefined) };
+  return { player, useAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => undefined) };
 });

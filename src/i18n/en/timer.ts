@@ -4,7 +4,7 @@ export const timer = {
   mode: { forTime: "For time", amrap: "AMRAP", emom: "EMOM", intervals: "Intervals" },
   modeHint: {
     forTime: "Counts up until you finish.",
-    amrap: "Counts down while you tap off your rounds.",
+    amrap: "Counts down while you count your rounds.",
     emom: "Beeps at the start of each round, {{total}} in all.",
     intervals: "Alternates work and rest, {{total}} in all.",
   },

@@ -2,6 +2,7 @@ import { searchMovements } from "./searchMovements";
 
 const MOVEMENTS = [
   { name: "Bench press", aliases: [] },
+  { name: "Cluster", aliases: ["squat clean thruster"] },
   { name: "Hang power clean", aliases: ["HPC"] },
   { name: "Power clean", aliases: ["PC"] },
   { name: "Pull-up", aliases: [] },
@@ -16,6 +17,7 @@ test.each([
   ["bench presses", ["Bench press"]],
   ["clean hang", ["Hang power clean"]],
   ["power clean", ["Power clean", "Hang power clean"]],
+  ["clean", ["Hang power clean", "Power clean", "Cluster"]],
   ["yoga", []],
 ])("finds %j as %j", (query, expectedNames) => {
   expect(searchMovements(MOVEMENTS, query).map(({ name }) => name)).toEqual(expectedNames);

@@ -4,7 +4,7 @@ function normalizeName(name: string): string {
   return name.toLowerCase().replace(/[^a-z0-9&]/g, "");
 }
 
-/** 0 for the whole name or alias, 1 for its start, 2 for its words in any order, and undefined for no match. */
+/** 0 for the whole name or alias, 1 for the name's start, 2 for words of the name, 3 for words of an alias. */
 function getMatchRank(movement: Movement, query: string): number | undefined {
   const names = [movement.name, ...movement.aliases].map(normalizeName);
   const words = query.split(/[\s-]+/).map((word) => normalizeName(word).replace(/(..+?)e?s$/, "$1"));
@@ -12,10 +12,11 @@ function getMatchRank(movement: Movement, query: string): number | undefined {
   if (names.includes(compactQuery) || names.includes(normalizeName(query))) {
     return 0;
   }
-  if (names.some((name) => name.startsWith(compactQuery))) {
+  if (normalizeName(movement.name).startsWith(compactQuery)) {
     return 1;
   }
-  return names.some((name) => words.every((word) => name.includes(word))) ? 2 : undefined;
+  const nameIndex = names.findIndex((name) => words.every((word) => name.includes(word)));
+  return nameIndex === -1 ? undefined : 2 + Math.min(nameIndex, 1);
 }
 
 /** The movements whose name or alias matches `query`, best first. Case, punctuation and plurals are ignored. */

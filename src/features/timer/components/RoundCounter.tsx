@@ -15,7 +15,6 @@ import { formatDuration } from "@/utils/duration";
 import { countRound, getProjectedRoundCount, getSplits, type TimerRun, undoRound } from "../helpers/timerRun";
 import type { TimerStatus } from "../helpers/timerStatus";
 
-const WINDOW_HEIGHT_SHARE = 0.22;
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
 function SplitsSheet({ run, onClose }: { run: TimerRun; onClose: () => void }): ReactElement {
@@ -64,12 +63,12 @@ export function RoundCounter({ run, status, onChange }: RoundCounterProps): Reac
   }
 
   return (
-    <View>
+    <View style={styles.container}>
       <Touchable
         aria-label={t("timer.countRoundLabel", { count: roundCount })}
         disabled={status.phase === "leadIn"}
         onPress={handleCount}
-        style={[styles.counter, { minHeight: height * WINDOW_HEIGHT_SHARE }]}
+        style={styles.counter}
       >
         <Text variant={height < MIN_TALL_WINDOW_HEIGHT ? "scoreLarge" : "scoreHero"} allowFontScaling={false}>
           {roundCount}
@@ -103,7 +102,9 @@ export function RoundCounter({ run, status, onChange }: RoundCounterProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { flexGrow: 2 },
   counter: {
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     padding: spacing.md,

@@ -99,7 +99,7 @@ export function RunningTimer({ workout, workoutText, run }: RunningTimerProps): 
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { padding: spacing.lg, paddingTop: spacing.sm },
   workoutText: { flexGrow: 1, justifyContent: "center" },
   button: { flex: 1 },
 });

@@ -36,7 +36,7 @@ function RunBar({ run }: { run: TimerRun }): ReactElement {
         onPress={() => router.push(`/workout/${run.workoutId}/timer`)}
         style={styles.link}
       >
-        <Icon name="stopwatch-outline" size={24} color="accent" />
+        <Icon name="timer-outline" size={24} color="accent" />
         <Column isFlexible>
           <Text variant="rowTitle" numberOfLines={1}>
             {run.workoutName}

@@ -39,7 +39,7 @@ export function TimerSetup({
       <ScrollContent contentContainerStyle={styles.content}>
         {otherRun && (
           <Banner
-            icon="stopwatch-outline"
+            icon="timer-outline"
             color="warning"
             message={t("timer.otherRun", { name: otherRun.workoutName })}
             action={{

@@ -1,11 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
-import { setAudioModeAsync, useAudioPlayer } from "expo-audio";
+import { setAudioModeAsync } from "expo-audio";
 import { chooseOption, pressButton } from "@test/actions";
 import { buildWorkout, SAMPLE_USER_ID } from "@test/builders";
 import { mockApi } from "@test/mockApi";
 import { renderApp, startApp } from "@test/renderApp";
 import type { Workout } from "@/services/api/generated";
+import { endSession } from "@/services/session/sessionStore";
 
 const AMRAP = {
   name: "Short AMRAP",
@@ -13,7 +14,7 @@ const AMRAP = {
   durationS: 720,
   description: "5 pull-ups",
 } as const;
-const player = jest.mocked(useAudioPlayer());
+const { player } = jest.requireMock("expo-audio");
 let nowMs: number;
 
 beforeEach(() => {
@@ -136,4 +137,13 @@ test("saves the finish time through Result Entry and ends the run", async () => 
 
   await waitFor(() => expect(mockApi.store.results.listAll()).toMatchObject([{ timeS: 262 }]));
   expect(await AsyncStorage.getItem(`timer/${SAMPLE_USER_ID}`)).toContain('"run":null');
+});
+
+test("erases the run with the account", async () => {
+  await openTimer(AMRAP);
+  await startTimer();
+
+  await endSession("accountDeleted");
+
+  await waitFor(async () => expect(await AsyncStorage.getItem(`timer/${SAMPLE_USER_ID}`)).toBeNull());
 });

@@ -115,7 +115,7 @@ export function WorkoutForm({
           label: t(`editor.visibilityOptions.${value}`),
         }))}
       />
-      <WorkoutOptions values={values} errors={errors} onChange={setField} />
+      <WorkoutOptions values={values} control={control} onChange={setField} />
     </FormScreen>
   );
 }

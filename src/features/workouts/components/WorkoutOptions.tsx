@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import { type ReactElement, useState } from "react";
-import type { FieldErrors, FieldPathValue } from "react-hook-form";
+import { type Control, type FieldPathValue, useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import type { Domain } from "@/services/api/generated";
 import { zDomain, zRepUnit } from "@/services/api/generated/zod.gen";
@@ -9,15 +9,19 @@ import { Chip } from "@/shared/components/Chip";
 import { ChipGroup } from "@/shared/components/ChipGroup";
 import { Field } from "@/shared/components/Field";
 import { Icon } from "@/shared/components/Icon";
-import { Input } from "@/shared/components/Input";
 import { ListRow } from "@/shared/components/ListRow";
 import { SegmentedControl } from "@/shared/components/SegmentedControl";
 import { Column } from "@/shared/components/Stack";
-import { Text } from "@/shared/components/Text";
 import { spacing } from "@/shared/theme/tokens";
 import { formatDuration } from "@/utils/duration";
 import type { WorkoutDraft } from "../helpers/workoutDraft";
-import { getApplicableFields, parseMinutes, type WorkoutValues } from "../helpers/workoutFormSchema";
+import {
+  getApplicableFields,
+  parseMinutes,
+  type WorkoutFields,
+  type WorkoutValues,
+} from "../helpers/workoutFormSchema";
+import { MinutesField } from "./MinutesField";
 
 const MAX_DOMAIN_COUNT = 2;
 const TIME_FIELD_NAMES = ["timeCapS", "durationS"] as const;
@@ -51,15 +55,17 @@ function toggleDomain(domains: Domain[], domain: Domain): Domain[] {
 
 interface WorkoutOptionsProps {
   values: WorkoutValues;
-  errors: FieldErrors<WorkoutDraft>;
+  control: Control<WorkoutDraft, unknown, WorkoutFields>;
   onChange: <Name extends keyof WorkoutDraft>(name: Name, value: FieldPathValue<WorkoutDraft, Name>) => void;
 }
 
 /** The fields that most workouts derive from their description, collapsed to a summary. */
-export function WorkoutOptions({ values, errors, onChange }: WorkoutOptionsProps): ReactElement {
+export function WorkoutOptions({ values, control, onChange }: WorkoutOptionsProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const isApplicable = getApplicableFields(values);
-  if (!isExpanded && TIME_FIELD_NAMES.some((name) => errors[name])) {
+  const timeFieldNames = TIME_FIELD_NAMES.filter((name) => isApplicable[name]);
+  const { errors } = useFormState({ control });
+  if (!isExpanded && timeFieldNames.some((name) => errors[name])) {
     setIsExpanded(true);
   }
 
@@ -75,18 +81,14 @@ export function WorkoutOptions({ values, errors, onChange }: WorkoutOptionsProps
       />
       {isExpanded && (
         <Column gap="lg" style={styles.fields}>
-          {TIME_FIELD_NAMES.filter((name) => isApplicable[name]).map((name) => (
-            <Field key={name} label={getTimeLabel(name, values)} error={errors[name]?.message}>
-              <Input
-                aria-label={getTimeLabel(name, values)}
-                value={values[name]}
-                onChangeText={(text) => onChange(name, text)}
-                inputMode="decimal"
-                placeholder={t("editor.none")}
-                isInvalid={errors[name] !== undefined}
-                trailing={<Text color="onSurfaceVariant">{t("editor.minutes")}</Text>}
-              />
-            </Field>
+          {timeFieldNames.map((name) => (
+            <MinutesField
+              key={name}
+              control={control}
+              name={name}
+              label={getTimeLabel(name, values)}
+              text={values[name]}
+            />
           ))}
           {isApplicable.repUnit && (
             <Field label={t("editor.repUnit")}>
