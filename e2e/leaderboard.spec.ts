@@ -61,3 +61,15 @@ test("check 10: percentiles of 60, 70 and 80 in three domains give fitness level
   await expect(page.getByRole("img", { name: "Fitness level 70" })).toBeVisible();
   await expect(getText(page, /beats \d+% of women/)).toHaveText([/80%/, /70%/, /60%/]);
 });
+
+test("scrolling loads further pages of a leaderboard", async ({ page }) => {
+  const user = await createUser();
+  await openApp(page, user, `/leaderboard/${(await getBenchmark(user, "Fran")).id}`);
+  await page.getByRole("listitem").first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    const rowTexts = await page.getByRole("listitem").allTextContents();
+    expect(Math.max(...rowTexts.map((text) => parseInt(text, 10)))).toBeGreaterThan(120);
+  }).toPass({ intervals: [200] });
+});

@@ -71,7 +71,6 @@ export function useSquad(squadId: string): UseQueryResult<Squad | null> {
         evictSquad(client, squadId);
         return null;
       }),
-    staleTime: 0,
   });
 }
 

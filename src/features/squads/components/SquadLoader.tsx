@@ -1,5 +1,5 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
-import type { ReactElement } from "react";
+import { useFocusEffect, useLocalSearchParams, useRouter } from "expo-router";
+import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import type { Squad } from "@/services/api/generated";
 import { useSquad } from "@/services/api/squads";
@@ -19,6 +19,10 @@ export function SquadLoader({ children }: SquadLoaderProps): ReactElement {
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useSquad(id);
+  const { refetch } = query;
+  // The membership can end at any time, so cached data is checked whenever the screen comes into view.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
   if (query.data) {
     return children(query.data, query);
   }
