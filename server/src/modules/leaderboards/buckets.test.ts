@@ -33,6 +33,12 @@ test("counts an outlier in the nearest bucket without stretching the axis", () =
   expect(buckets.at(-1)).toMatchObject({ bestScore: { reps: 18 }, userCount: 2 });
 });
 
+test("extends the axis to the best score of a few users", () => {
+  const buckets = createBuckets("time", buildCounts([-321, -318, -310, -305, -292, -133]));
+
+  expect(buckets.at(-1)).toMatchObject({ bestScore: { timeS: 133 }, userCount: 1 });
+});
+
 test("gives scaled and capped scores buckets in proportion to their users", () => {
   const buckets = createBuckets("time", [
     ...buildCounts(buildRange(-399, 90)),

@@ -7,6 +7,8 @@ const TARGET_BUCKET_COUNT = 18;
 
 /** A score is an outlier when it is more than this many interquartile ranges outside the quartiles. */
 const OUTLIER_DISTANCE = 2;
+/** With fewer users the quartiles can be so close that ordinary scores would count as outliers. */
+const MIN_USER_COUNT_FOR_OUTLIERS = 16;
 
 type Scoring = WorkoutRow["scoring"];
 
@@ -61,7 +63,10 @@ function getQuantile({ scores }: Segment, fraction: number): number {
 function getRangeWithoutOutliers(segment: Segment): { minValue: number; maxValue: number } {
   const lowerQuartile = getQuantile(segment, 0.25);
   const upperQuartile = getQuantile(segment, 0.75);
-  const margin = OUTLIER_DISTANCE * Math.max(1, upperQuartile - lowerQuartile);
+  const margin =
+    sumUserCounts(segment.scores) < MIN_USER_COUNT_FOR_OUTLIERS
+      ? Infinity
+      : OUTLIER_DISTANCE * Math.max(1, upperQuartile - lowerQuartile);
   const values = segment.scores
     .map((score) => score.value)
     .filter((value) => value >= lowerQuartile - margin && value <= upperQuartile + margin);
