@@ -18,8 +18,7 @@ export const squads = {
   detailTitle: "Squad",
   feed: {
     emptyMessage: "Results on public workouts show up here for the whole squad.",
-    emptyMessageAlone:
-      "Share the invite code with your crew, and give them a score to chase.",
+    emptyMessageAlone: "Share the invite code with your crew, and give them a score to chase.",
     emptyTitle: "No results in the last 30 days",
     rank: "{{rank}} in squad",
     title: "Feed",
@@ -57,7 +56,6 @@ export const squads = {
     success: "You left {{name}}",
     title: "Leave {{name}}?",
   },
-  list: { owned: "You're the owner" },
   memberCount_one: "{{count}} member",
   memberCount_other: "{{count}} members",
   members: {

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useProfile } from "@/services/api/account";
 import type { Score } from "@/services/api/generated";
 import { Figure, type FigureProps } from "../components/Figure";
-import { Row } from "../components/Stack";
+import { Column, Row } from "../components/Stack";
 import { Tag } from "../components/Tag";
+import { useIsNarrowScreen } from "../hooks/useIsNarrowScreen";
 import { formatScore, type ScoredWorkout } from "./formatScore";
 
 interface ScoreFigureProps extends Pick<FigureProps, "variant" | "color"> {
@@ -13,14 +14,16 @@ interface ScoreFigureProps extends Pick<FigureProps, "variant" | "color"> {
   isPr?: boolean;
 }
 
-/** A score in the user's units, after its PR mark. */
+/** A score in the user's units, after its PR mark. On a narrow screen the mark sits above it. */
 export function ScoreFigure({ score, workout, isPr, ...figureProps }: ScoreFigureProps): ReactElement {
   const { t } = useTranslation();
   const { units } = useProfile();
-  return (
-    <Row gap="sm">
+  const isNarrow = useIsNarrowScreen();
+  const content = (
+    <>
       {isPr && <Tag isAccent icon="trophy" label={t("training.pr")} />}
       <Figure {...formatScore(score, workout, units)} {...figureProps} />
-    </Row>
+    </>
   );
+  return isPr && isNarrow ? <Column align="flex-end">{content}</Column> : <Row gap="sm">{content}</Row>;
 }

@@ -51,7 +51,9 @@ export function DivisionChart({
   const slotWidth = width / bars.length;
   const barWidth = Math.min(slotWidth - BAR_GAP, MAX_BAR_WIDTH, MAX_TOTAL_BAR_WIDTH / totalBarCount);
   const barSpacing = slotWidth - barWidth;
-  const currentUserBar = bars.find(({ kind }) => kind === "currentUser");
+  const markerIndex = bars.findIndex(({ kind }) => kind === "currentUser");
+  // The marker is wider than its bar, so it also has to clear the two adjacent bars.
+  const markedBars = bars.filter((_bar, index) => Math.abs(index - markerIndex) <= 1);
 
   return (
     <Column
@@ -82,7 +84,7 @@ export function DivisionChart({
             disableScroll
           />
         )}
-        {width > 0 && currentUserBar && (
+        {width > 0 && markerIndex >= 0 && (
           <Text
             variant="tag"
             color="accent"
@@ -91,8 +93,8 @@ export function DivisionChart({
             style={[
               styles.marker,
               {
-                left: (bars.indexOf(currentUserBar) + 0.5) * slotWidth,
-                bottom: getBarHeight(currentUserBar),
+                left: (markerIndex + 0.5) * slotWidth,
+                bottom: Math.max(...markedBars.map(getBarHeight)),
               },
             ]}
           >

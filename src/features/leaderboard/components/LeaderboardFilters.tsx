@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { SquadSummary } from "@/services/api/generated";
 import { zAgeBracket, zLeaderboardScope, zSex } from "@/services/api/generated/zod.gen";
 import { Chip } from "@/shared/components/Chip";
-import { ChipScroller } from "@/shared/components/ChipGroup";
+import { ChipGroup } from "@/shared/components/ChipGroup";
 import { SegmentedControl } from "@/shared/components/SegmentedControl";
 import { SelectChip } from "@/shared/components/SelectChip";
 import { Column } from "@/shared/components/Stack";
@@ -31,7 +31,7 @@ export function LeaderboardFilters({ selection, squads, onChange }: LeaderboardF
         onChange={(value) => onChange({ ...selection, scope: value })}
       />
       {(scope === "world" || squad) && (
-        <ChipScroller>
+        <ChipGroup>
           {scope === "squad" && (
             <SelectChip
               title={t("leaderboard.scope.squad")}
@@ -65,7 +65,7 @@ export function LeaderboardFilters({ selection, squads, onChange }: LeaderboardF
             isSelected={isRxOnly}
             onPress={() => onChange({ ...selection, isRxOnly: !isRxOnly })}
           />
-        </ChipScroller>
+        </ChipGroup>
       )}
     </Column>
   );

@@ -8,6 +8,7 @@ import { IconButton } from "@/shared/components/IconButton";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { playSuccessHaptic } from "@/shared/haptics";
+import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { showToast } from "@/shared/toastStore";
 import { formatInviteCode } from "../helpers/inviteCode";
 
@@ -20,6 +21,7 @@ export function InviteCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { shareText } = useDeviceServices();
+  const isNarrow = useIsNarrowScreen();
   const formattedCode = formatInviteCode(inviteCode);
 
   async function copyCode(): Promise<void> {
@@ -35,7 +37,7 @@ export function InviteCard({
           <Text variant="caption" color="onSurfaceVariant">
             {t("squads.invite.code")}
           </Text>
-          <Text variant="scoreMedium" numberOfLines={1} adjustsFontSizeToFit style={styles.code}>
+          <Text variant={isNarrow ? "score" : "scoreMedium"} style={styles.code}>
             {formattedCode}
           </Text>
         </Column>

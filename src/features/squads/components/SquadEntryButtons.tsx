@@ -11,12 +11,14 @@ export function SquadEntryButtons(): ReactElement {
   return (
     <Row isWrapping gap="sm">
       <Button
+        isCompact
         icon="add"
         label={t("squads.create.action")}
         onPress={() => router.push("/squad/new")}
         style={styles.button}
       />
       <Button
+        isCompact
         variant="secondary"
         icon="key-outline"
         label={t("squads.join.title")}

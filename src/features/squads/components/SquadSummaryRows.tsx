@@ -23,7 +23,7 @@ export function SquadSummaryRows({ squad, today }: { squad: SquadSummary; today:
     <>
       <ListRow
         title={name}
-        subtitle={role === "owner" ? `${memberCountText} · ${t("squads.list.owned")}` : memberCountText}
+        subtitle={role === "owner" ? `${memberCountText} · ${t("squads.members.owner")}` : memberCountText}
         leading={<IconTile icon="people-outline" />}
         onPress={openSquad}
       />
