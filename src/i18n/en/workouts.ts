@@ -42,6 +42,7 @@ export const workouts = {
   timeCap: "{{time}} cap",
   timer: "Timer",
   personalRecord: "Personal record",
+  cappedRecord: "Personal record, capped",
   improvementOver: "than {{date}}",
   improvementToday: "than earlier today",
   chart: {

@@ -15,6 +15,7 @@ const VARIANT_COLORS = {
 
 interface ButtonProps {
   label: string;
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
@@ -27,6 +28,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = "primary",
   icon,
@@ -39,7 +41,7 @@ export function Button({
   const { fill, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}

@@ -64,7 +64,12 @@ export function ScoreCard({ control, context }: ScoreCardProps): ReactElement {
   const record = isKnown ? findBestAttempt(otherResults, workout) : undefined;
   const label = getScoreLabel(context, isCapped);
   const preview = (
-    <Column role="status" aria-live="polite" align="center" style={styles.preview}>
+    <Column
+      role="status"
+      aria-live="polite"
+      align="center"
+      style={workout.scoring !== "pass_fail" && styles.preview}
+    >
       {isKnown && <RecordPreview control={control} context={context} record={record} />}
     </Column>
   );
@@ -111,6 +116,6 @@ export function ScoreCard({ control, context }: ScoreCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
   plus: { alignSelf: "center", marginBottom: spacing.md },
-  // The height of a Tag, so that the fields below stay in place when it appears.
+  // The height of a Tag, so that the fields below stay in place while the score is typed.
   preview: { minHeight: spacing.xl },
 });

@@ -16,10 +16,12 @@ import { spacing } from "@/shared/theme/tokens";
 import { describeImprovement } from "@/shared/training/describeImprovement";
 import { formatScore } from "@/shared/training/formatScore";
 import { compareAttemptDates, findBestAttempt } from "@/shared/training/personalRecord";
-import { formatDate } from "@/utils/dates";
+import { countCalendarDays, formatDate } from "@/utils/dates";
 import { buildProgressChart } from "../helpers/progressChart";
 
 const CHART_HEIGHT = 96;
+/** From this age, a date without its year could be misread. */
+const MIN_DAY_COUNT_FOR_YEAR = 300;
 
 interface RecordSummaryProps {
   workout: Workout;
@@ -28,7 +30,7 @@ interface RecordSummaryProps {
 }
 
 function describePreviousDate(date: string, today: string): string {
-  const format = date.slice(0, 4) === today.slice(0, 4) ? "monthDay" : "monthDayYear";
+  const format = countCalendarDays(date, today) < MIN_DAY_COUNT_FOR_YEAR ? "monthDay" : "monthDayYear";
   return date === today
     ? t("workouts.improvementToday")
     : t("workouts.improvementOver", { date: formatDate(date, format) });
@@ -80,7 +82,7 @@ export function RecordSummary(props: RecordSummaryProps): ReactElement {
         <Column accessible>
           <Row gap="sm">
             <Text variant="caption" color="onSurfaceVariant">
-              {t("workouts.personalRecord")}
+              {t(record.isCapped ? "workouts.cappedRecord" : "workouts.personalRecord")}
             </Text>
             {record.syncStatus && <SyncMark status={record.syncStatus} />}
           </Row>

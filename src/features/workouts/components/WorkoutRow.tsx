@@ -1,18 +1,15 @@
 import { useRouter } from "expo-router";
 import { t } from "i18next";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 import { IconButton } from "@/shared/components/IconButton";
 import { ListRow } from "@/shared/components/ListRow";
 import { Text } from "@/shared/components/Text";
+import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { SyncMark } from "@/shared/sync/SyncMark";
 import { ScoreFigure } from "@/shared/training/ScoreFigure";
 import { WorkoutIcon } from "@/shared/training/WorkoutIcon";
 import { formatNumber } from "@/utils/numbers";
 import type { ListedWorkout } from "../helpers/discovery";
-
-/** Below this width, an icon, a record and a log button leave too little room for the name. */
-const MIN_WIDTH_FOR_PICKER_ICON = 360;
 
 function summarizeWorkout({ description, movements, scoring, userCount }: ListedWorkout): string {
   const content =
@@ -31,7 +28,7 @@ export function WorkoutRow({
   isPicker: boolean;
 }): ReactElement {
   const router = useRouter();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const { id, name, record } = workout;
   const syncStatus = workout.syncStatus ?? record?.syncStatus;
   const logButton = (
@@ -54,7 +51,7 @@ export function WorkoutRow({
           </Text>
         )
       }
-      leading={(!isPicker || width >= MIN_WIDTH_FOR_PICKER_ICON) && <WorkoutIcon scoring={workout.scoring} />}
+      leading={!(isPicker && isNarrow) && <WorkoutIcon scoring={workout.scoring} />}
       trailing={record && <ScoreFigure score={record} workout={workout} variant="scoreSmall" />}
       action={isPicker ? logButton : undefined}
       onPress={() => router.push(`/workout/${id}`)}

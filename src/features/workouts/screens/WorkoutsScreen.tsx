@@ -3,11 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/shared/components/Button";
 import { TabScreen } from "@/shared/components/TabScreen";
+import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { WorkoutBrowser } from "../components/WorkoutBrowser";
 
 export function WorkoutsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const isNarrow = useIsNarrowScreen();
   return (
     <TabScreen
       title={t("common.tabs.workouts")}
@@ -15,7 +17,8 @@ export function WorkoutsScreen(): ReactElement {
         <Button
           isCompact
           icon="add"
-          label={t("workouts.create")}
+          label={t(isNarrow ? "workouts.createShort" : "workouts.create")}
+          accessibilityLabel={t("workouts.create")}
           onPress={() => router.push("/workout/new")}
         />
       }
