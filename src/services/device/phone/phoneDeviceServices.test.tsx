@@ -9,7 +9,6 @@ import { phoneDeviceServices } from "./phoneDeviceServices";
 jest.mock("@/services/appConfig", () => ({
   appConfig: { oidcIssuer: "https://id.example/", oidcClientId: "app" },
 }));
-jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
 jest.mock("expo-secure-store");
 jest.mock("expo-auth-session", () => ({
   AuthRequest: jest.fn(),
