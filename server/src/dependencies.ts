@@ -1,3 +1,4 @@
+import type { CryptoKey } from "jose";
 import type { Logger } from "pino";
 import type { Database } from "./db/connection.ts";
 import type { IdentityProvider } from "./modules/auth/identityProvider.ts";
@@ -7,5 +8,5 @@ export interface Dependencies {
   db: Database;
   logger: Logger;
   identityProvider: IdentityProvider;
-  accessTokenKey: Uint8Array;
+  accessTokenKey: CryptoKey;
 }

@@ -6,6 +6,7 @@ import { createApp } from "./app.ts";
 import type { ServerConfig } from "./config.ts";
 import { connectDatabase } from "./db/connection.ts";
 import type { Dependencies } from "./dependencies.ts";
+import { importAccessTokenKey } from "./modules/auth/accessTokens.ts";
 import { createIdentityProvider } from "./modules/auth/identityProvider.ts";
 
 const STATEMENT_TIMEOUT_MS = 10_000;
@@ -28,7 +29,7 @@ export async function startServer(
     db,
     logger,
     identityProvider: createIdentityProvider(config),
-    accessTokenKey: new TextEncoder().encode(config.ACCESS_TOKEN_SECRET),
+    accessTokenKey: await importAccessTokenKey(config.ACCESS_TOKEN_SECRET),
   };
   const httpServer = express()
     .set("trust proxy", config.TRUST_PROXY)

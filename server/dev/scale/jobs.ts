@@ -4,7 +4,7 @@ import pMap from "p-map";
 import type pg from "pg";
 import { from as copyFrom } from "pg-copy-streams";
 import { createProgressPrinter } from "../../src/cli/progress.ts";
-import type { Database, Queryable } from "../../src/db/connection.ts";
+import { type Database, DRIZZLE_CONFIG, type Queryable } from "../../src/db/connection.ts";
 
 const CONCURRENT_JOB_COUNT = 4;
 const COPY_BUFFER_LENGTH = 65_536;
@@ -49,7 +49,7 @@ async function copyRows(client: pg.PoolClient, tableName: string, rows: Row[]): 
 async function runJobOnce(db: Database, name: string, job: Job): Promise<void> {
   const client = await db.$client.connect();
   try {
-    await drizzle({ client, casing: "snake_case" }).transaction(async (tx) => {
+    await drizzle({ client, ...DRIZZLE_CONFIG }).transaction(async (tx) => {
       const { rowCount } = await client.query(
         "insert into staging.completed_jobs values ($1) on conflict do nothing",
         [name],

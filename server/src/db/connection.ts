@@ -9,7 +9,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
+export const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
 
 export function connectDatabase(
   databaseUrl: string,
@@ -32,11 +32,14 @@ export function connectDatabase(
   pool.on("connect", (client) => client.on("error", logConnectionError));
 
   const db = drizzle({ client: pool, ...DRIZZLE_CONFIG });
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle never releases a client whose BEGIN fails, so PostgreSQL restarts would exhaust the pool.
   db.transaction = async (operation, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle({ client, ...DRIZZLE_CONFIG }).transaction(operation, config);
+      const clientDb = databasesByClient.get(client) ?? drizzle({ client, ...DRIZZLE_CONFIG });
+      databasesByClient.set(client, clientDb);
+      return await clientDb.transaction(operation, config);
     } finally {
       client.release();
     }

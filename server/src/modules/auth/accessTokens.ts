@@ -1,4 +1,4 @@
-import { errors, jwtVerify, type JWTPayload, SignJWT } from "jose";
+import { type CryptoKey, errors, jwtVerify, type JWTPayload, SignJWT } from "jose";
 import { z } from "zod";
 import { ApiError } from "../../http/errors.ts";
 import type { Caller } from "../../http/route.ts";
@@ -8,7 +8,13 @@ const LIFETIME = "15m";
 
 const claimsSchema = z.object({ sub: z.uuid(), sid: z.uuid() });
 
-export function signAccessToken(key: Uint8Array, { userId, sessionId }: Caller): Promise<string> {
+/** Given the raw secret, jose would import it again for each token. */
+export function importAccessTokenKey(secret: string): Promise<CryptoKey> {
+  const algorithm = { name: "HMAC", hash: "SHA-256" };
+  return crypto.subtle.importKey("raw", Buffer.from(secret), algorithm, false, ["sign", "verify"]);
+}
+
+export function signAccessToken(key: CryptoKey, { userId, sessionId }: Caller): Promise<string> {
   return new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(userId)
@@ -24,7 +30,7 @@ function parseCaller(payload: JWTPayload): Caller {
 
 /** An expired token still identifies its caller, because jose verifies the signature before the expiry. */
 export async function verifyAccessToken(
-  key: Uint8Array,
+  key: CryptoKey,
   token: string,
 ): Promise<{ caller: Caller; isExpired: boolean }> {
   try {

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import { addDays } from "date-fns";
 import { and, eq, gt, lte } from "drizzle-orm";
+import type { CryptoKey } from "jose";
 import type { Queryable } from "../../db/connection.ts";
 import { getOnlyRow } from "../../db/rows.ts";
 import { refreshTokens, sessions, users } from "../../db/schema/auth.ts";
@@ -19,7 +20,7 @@ function hashToken(token: string): string {
 
 async function issueTokens(
   tx: Queryable,
-  accessTokenKey: Uint8Array,
+  accessTokenKey: CryptoKey,
   caller: Caller,
   parentHash: string | null,
 ): Promise<Session> {

@@ -4,7 +4,7 @@ import { profiles } from "../../db/schema/profiles.ts";
 import { domainScores } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
 import { getLatestCurrentDate } from "../../http/fields.ts";
-import { isAnyUser } from "../results/scope.ts";
+import { executeForUsers, isAnyUser } from "../results/scope.ts";
 
 export const MIN_SCORED_DOMAIN_COUNT = 3;
 const RESULTS_PER_DOMAIN = 3;
@@ -39,8 +39,12 @@ export function selectDomainResults(userIds: string[]): SQL {
   `;
 }
 
-async function updateDomainScores(tx: Queryable, userIds: string[]): Promise<void> {
-  await tx.execute(sql`
+/** Stores the users' domain scores and fitness levels, from the stored percentiles of their results. */
+export async function updateFitnessScores(tx: Queryable, userIds: string[]): Promise<void> {
+  await executeForUsers(
+    tx,
+    userIds,
+    sql`
     with computed as (
       select user_id, domain, least(${MAX_SCORE}, round(avg(percentile))) as score
       from (${selectDomainResults(userIds)}) as domain_results
@@ -49,28 +53,20 @@ async function updateDomainScores(tx: Queryable, userIds: string[]): Promise<voi
       delete from domain_scores
       where ${isAnyUser(domainScores.userId, userIds)}
         and (user_id, domain) not in (select user_id, domain from computed)
+    ), upserted as (
+      insert into domain_scores as stored (user_id, domain, score)
+      select user_id, domain, score from computed
+      on conflict (user_id, domain) do update set score = excluded.score, updated_at = now()
+      where stored.score <> excluded.score
+    ), levels as (
+      select id, case when count(score) >= ${MIN_SCORED_DOMAIN_COUNT} then round(avg(score)) end as fitness_level
+      from profiles left join computed on user_id = id
+      where ${isAnyUser(profiles.id, userIds)}
+      group by id
     )
-    insert into domain_scores as stored (user_id, domain, score)
-    select user_id, domain, score from computed
-    on conflict (user_id, domain) do update set score = excluded.score, updated_at = now()
-    where stored.score <> excluded.score
-  `);
-}
-
-async function updateFitnessLevels(tx: Queryable, userIds: string[]): Promise<void> {
-  const fitnessLevel = sql`(
-    select round(avg(score)) from domain_scores
-    where user_id = profiles.id
-    having count(*) >= ${MIN_SCORED_DOMAIN_COUNT}
-  )`;
-  await tx.execute(sql`
-    update profiles set fitness_level = ${fitnessLevel}
-    where ${isAnyUser(profiles.id, userIds)} and fitness_level is distinct from ${fitnessLevel}
-  `);
-}
-
-/** Stores the users' domain scores and fitness levels, from the stored percentiles of their results. */
-export async function updateFitnessScores(tx: Queryable, userIds: string[]): Promise<void> {
-  await updateDomainScores(tx, userIds);
-  await updateFitnessLevels(tx, userIds);
+    update profiles set fitness_level = levels.fitness_level
+    from levels
+    where profiles.id = levels.id and profiles.fitness_level is distinct from levels.fitness_level
+  `,
+  );
 }

@@ -3,7 +3,7 @@ import type { Queryable } from "../../db/connection.ts";
 import { scoreDistribution } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
 import type { PeriodicTask } from "../../maintenance/runTask.ts";
-import { isInScope, joinProfiles, type ResultScope } from "../results/scope.ts";
+import { executeForUsers, isInScope, joinProfiles, type ResultScope } from "../results/scope.ts";
 
 /** A percentile needs this many other users of the same sex on the workout. */
 export const MIN_OTHER_USER_COUNT = 20;
@@ -49,7 +49,10 @@ export async function updatePercentiles(
   scope: ResultScope,
   percentile = PERCENTILE,
 ): Promise<void> {
-  await tx.execute(sql`
+  await executeForUsers(
+    tx,
+    scope.userIds,
+    sql`
     with computed as materialized (
       select results.id, percentile as stored_percentile, case when is_ranked then ${percentile} end as percentile
       from results
@@ -59,5 +62,6 @@ export async function updatePercentiles(
     update results set percentile = computed.percentile
     from computed
     where results.id = computed.id and computed.percentile is distinct from computed.stored_percentile
-  `);
+  `,
+  );
 }

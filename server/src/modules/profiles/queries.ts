@@ -1,5 +1,6 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
+import { definePreparedQuery } from "../../db/preparedStatements.ts";
 import { getOnlyRow } from "../../db/rows.ts";
 import { users } from "../../db/schema/auth.ts";
 import { type ProfileRow, profiles } from "../../db/schema/profiles.ts";
@@ -24,9 +25,18 @@ export async function lockUser(tx: Queryable, userId: string): Promise<void> {
   }
 }
 
+const getProfileLockQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(profiles)
+    .where(eq(profiles.id, sql.placeholder("userId")))
+    .for("no key update")
+    .prepare("lock_profile"),
+);
+
 /** Serializes the transactions of one user. Take this lock before any other, so that locks have one order. */
 export async function lockProfile(tx: Queryable, userId: string): Promise<ProfileRow> {
-  const [profile] = await tx.select().from(profiles).where(eq(profiles.id, userId)).for("no key update");
+  const [profile] = await getProfileLockQuery(tx).execute({ userId });
   if (!profile) {
     throw createAccountDeletedError();
   }

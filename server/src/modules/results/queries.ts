@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
+import { definePreparedQuery } from "../../db/preparedStatements.ts";
 import { type ResultRow, results } from "../../db/schema/results.ts";
 import { type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
 import { createNotFoundError } from "../../http/errors.ts";
@@ -7,6 +8,8 @@ import { createPage, datedSortKeySchema, decodeCursor, type Page } from "../../h
 
 const LOG_PAGE_SIZE = 30;
 const WORKOUT_HISTORY_PAGE_SIZE = 100;
+
+const RESULT_COLUMNS = { ...getTableColumns(results), workout: workouts };
 
 export type ResultWithWorkout = ResultRow & { workout: WorkoutRow };
 
@@ -17,7 +20,7 @@ export function listResultsWhere(
   limit?: number,
 ): Promise<ResultWithWorkout[]> {
   const query = db
-    .select({ ...getTableColumns(results), workout: workouts })
+    .select(RESULT_COLUMNS)
     .from(results)
     .innerJoin(workouts, eq(workouts.id, results.workoutId))
     .where(condition)
@@ -25,12 +28,21 @@ export function listResultsWhere(
   return limit === undefined ? query : query.limit(limit);
 }
 
+const getOwnResultQuery = definePreparedQuery((db) =>
+  db
+    .select(RESULT_COLUMNS)
+    .from(results)
+    .innerJoin(workouts, eq(workouts.id, results.workoutId))
+    .where(and(eq(results.id, sql.placeholder("resultId")), eq(results.userId, sql.placeholder("userId"))))
+    .prepare("find_own_result"),
+);
+
 export async function findOwnResult(
   db: Queryable,
   userId: string,
   resultId: string,
 ): Promise<ResultWithWorkout | undefined> {
-  const [result] = await listResultsWhere(db, and(eq(results.id, resultId), eq(results.userId, userId)));
+  const [result] = await getOwnResultQuery(db).execute({ resultId, userId });
   return result;
 }
 

@@ -1,4 +1,6 @@
 import { and, type Column, eq, type SQL, sql } from "drizzle-orm";
+import type { Queryable } from "../../db/connection.ts";
+import { executePrepared } from "../../db/preparedStatements.ts";
 import { profiles } from "../../db/schema/profiles.ts";
 
 /** The results whose derived data a statement updates: one user's for a request, a batch of users' for a rebuild. */
@@ -9,7 +11,12 @@ export interface ResultScope {
 }
 
 export function isAnyUser(column: Column, userIds: string[]): SQL {
-  return sql`${column} = any(${sql.param(userIds)}::uuid[])`;
+  return userIds.length === 1 ? eq(column, userIds[0]) : sql`${column} = any(${sql.param(userIds)}::uuid[])`;
+}
+
+/** One plan serves any single user, whereas a batch needs a plan for its size. */
+export async function executeForUsers(tx: Queryable, userIds: string[], statement: SQL): Promise<void> {
+  await (userIds.length === 1 ? executePrepared(tx, statement) : tx.execute(statement));
 }
 
 export function isInScope(
