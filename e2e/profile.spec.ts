@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { createSquad, getAccount } from "@/services/api/generated";
 import { addCalendarDays, getToday } from "@/utils/dates";
 import {
@@ -92,6 +92,34 @@ test("tapping the chart shows the nearest measurement", async ({ page }) => {
   await getChart(page).tap({ position: { x: 60, y: 60 } });
 
   await expect(getChart(page)).toContainText("82.4 kg");
+});
+
+async function swipe(page: Page, start: { x: number; y: number }, distance: { x: number; y: number }) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [start] });
+  for (let step = 1; step <= 10; step += 1) {
+    const point = { x: start.x + (distance.x * step) / 10, y: start.y + (distance.y * step) / 10 };
+    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+test("dragging across the chart shows the measurement under the finger", async ({ page }) => {
+  await openApp(page, await signInThroughApi("demo"), "/body");
+  await expect(getChart(page)).toBeVisible();
+
+  await swipe(page, { x: 100, y: 320 }, { x: 150, y: 0 });
+
+  await expect(getChart(page)).toContainText(/\d lb/);
+});
+
+test("dragging up from the chart scrolls the list", async ({ page }) => {
+  await openApp(page, await signInThroughApi("demo"), "/body");
+  await expect(getChart(page)).toBeVisible();
+
+  await swipe(page, { x: 200, y: 380 }, { x: 0, y: -250 });
+
+  await expect(page.getByRole("radio", { name: "Weight" })).not.toBeInViewport();
 });
 
 test("a year's chart loads only the first page of the list", async ({ page }) => {

@@ -1,7 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useBenchmarks } from "@/services/api/catalogue";
 import { useBenchmarkRecords } from "@/services/api/fitness";
 import type { Result, Workout } from "@/services/api/generated";
@@ -18,18 +17,16 @@ import { LoadErrorBanner } from "./LoadErrorBanner";
 
 const TILE_COUNT = 3;
 const TILE_HEIGHT = 76;
-/** Fits 1:02:30 at the default text size. Tiles wrap when they no longer fit side by side. */
-const MIN_TILE_WIDTH = 90;
+const MIN_TILE_WIDTH = 88;
 
 function RecordTile({ workout, record }: { workout: Workout; record?: Result }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       onPress={() => router.push(`/workout/${workout.id}`)}
-      style={[styles.tile, !record && styles.emptyTile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, !record && styles.emptyTile]}
     >
       <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
         {workout.name}
@@ -86,6 +83,8 @@ export function RecordsSection(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
+    minWidth: MIN_TILE_WIDTH,
+    maxWidth: "100%",
     minHeight: TILE_HEIGHT,
     justifyContent: "space-between",
     padding: spacing.md,

@@ -13,14 +13,14 @@ test.each([
   ["weightKg", 45, 881],
   ["waistCm", 12, 98],
 ] as const)("reads every imperial quarter of %s from %d to %d back as typed", (metric, min, max) => {
+  const schema = createMeasureFormSchema(undefined, "imperial");
+  const emptyValues = getMeasureFormValues(undefined, "imperial");
   const texts = Array.from({ length: (max - min) * 4 + 1 }, (_value, index) => String(min + index / 4));
 
-  const readTexts = texts.map(
-    (text) =>
-      getMeasureFormValues(buildMeasure(parseNewMeasure("imperial", { [metric]: text }).data), "imperial")[
-        metric
-      ],
-  );
+  const readTexts = texts.map((text) => {
+    const measure = buildMeasure(schema.parse({ ...emptyValues, [metric]: text }));
+    return getMeasureFormValues(measure, "imperial")[metric];
+  });
 
   expect(readTexts).toEqual(texts);
 });
