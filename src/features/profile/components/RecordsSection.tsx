@@ -17,7 +17,7 @@ import { LoadErrorBanner } from "./LoadErrorBanner";
 
 const TILE_COUNT = 3;
 const TILE_HEIGHT = 76;
-const MIN_TILE_WIDTH = 88;
+const MIN_TILE_WIDTH = 80;
 
 function RecordTile({ workout, record }: { workout: Workout; record?: Result }): ReactElement {
   const { t } = useTranslation();
