@@ -217,15 +217,24 @@ test("shows only the last selected day when responses arrive out of order", asyn
 });
 
 test("a swipe on the week strip selects the same weekday of the week before", async ({ page }) => {
-  const [monday = "", , , , friday = ""] = getWeekDates(getToday());
+  const getDayButton = (daysAgo: number) =>
+    getButton(page, formatDate(addCalendarDays(getToday(), -daysAgo), "weekdayMonthDay"));
   await openDay(page);
 
-  await getButton(page, formatDate(monday, "weekdayMonthDay")).hover();
-  await page.mouse.down();
-  const fridayBox = await getButton(page, formatDate(friday, "weekdayMonthDay")).boundingBox();
-  await page.mouse.move(fridayBox?.x ?? 0, fridayBox?.y ?? 0, { steps: 10 });
-  await page.mouse.up();
+  await getDayButton(6).dragTo(getDayButton(1), { steps: 10 });
 
-  const weekAgo = formatDate(addCalendarDays(getToday(), -7), "weekdayMonthDay");
-  await expect(getButton(page, weekAgo)).toHaveAttribute("aria-selected", "true");
+  await expect(getDayButton(7)).toHaveAttribute("aria-selected", "true");
+});
+
+test("loads the next page of foods at the end of the results", async ({ page }) => {
+  await openApp(page, await createUser(), "/food/search");
+  await searchFor(page, "chicken");
+  await getButton(page, /chicken/i)
+    .first()
+    .hover();
+  const secondPage = page.waitForResponse(/\/foods\?.*page=2/);
+
+  await page.mouse.wheel(0, 3000);
+
+  expect((await secondPage).ok()).toBe(true);
 });

@@ -125,7 +125,7 @@ test("empty states", async ({ page }) => {
 test("loading and failed day", async ({ page }) => {
   const failRequests = await holdRequests(page, "/food-entries*");
   await openApp(page, await createUser(TARGETS), "/nutrition");
-  await expect(page.getByRole("progressbar")).toBeVisible();
+  await expect(getButton(page, "Trends")).toBeVisible();
   await captureScreen(page, "nutrition-day-loading");
 
   failRequests();

@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 import { t } from "i18next";
 import type { Amount, Food, FoodEntry, Nutrition } from "@/services/api/generated";
 import { mapMacros, type Macros } from "@/utils/macros";

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useProfile } from "@/services/api/account";
 import { Button } from "@/shared/components/Button";
 import { Card } from "@/shared/components/Card";
@@ -23,6 +23,8 @@ import {
 } from "../helpers/targets";
 
 const MACRO_BAR_HEIGHT = 6;
+/** On a narrower screen, every target goes below its value, so that the three columns stay aligned. */
+const MIN_WIDTH_FOR_INLINE_TARGETS = 360;
 
 function KcalTotal(total: MacroTotal): ReactElement {
   const progress = computeProgress(total);
@@ -33,14 +35,14 @@ function KcalTotal(total: MacroTotal): ReactElement {
         {progress && (
           <Text
             variant={progress.isOver ? "captionStrong" : "caption"}
-            color={progress.isOver ? "warning" : "onSurfaceVariant"}
+            color={progress.isOver ? "danger" : "onSurfaceVariant"}
           >
             {progress.remainderText}
           </Text>
         )}
       </Row>
       {progress && (
-        <ProgressBar fraction={progress.fraction} color={progress.isOver ? "warning" : "primary"} />
+        <ProgressBar fraction={progress.fraction} trackColor={progress.isOver ? "danger" : undefined} />
       )}
     </Column>
   );
@@ -48,14 +50,16 @@ function KcalTotal(total: MacroTotal): ReactElement {
 
 function GramTotal(total: MacroTotal): ReactElement {
   const { t } = useTranslation();
-  const { name } = total;
+  const { width, fontScale } = useWindowDimensions();
+  const { name, target } = total;
+  const isStacked = target !== null && width / fontScale < MIN_WIDTH_FOR_INLINE_TARGETS;
   const progress = computeProgress(total);
   return (
     <Column accessible role="summary" aria-label={describeTotal(total)} isFlexible gap="xxs">
       <Text variant="captionStrong" color={MACRO_COLORS[name]}>
         {t(`nutrition.macros.${name}`)}
       </Text>
-      <Row isWrapping align="baseline" style={styles.macroValue}>
+      <Row isWrapping align="baseline" style={[styles.macroValue, isStacked && styles.stackedValue]}>
         <Text variant={progress ? "scoreSmall" : "score"}>{formatNumber(total.value, 1)}</Text>
         <Text variant="caption" color="onSurfaceVariant">
           {formatTargetUnit(total)}
@@ -63,7 +67,11 @@ function GramTotal(total: MacroTotal): ReactElement {
       </Row>
       {progress && (
         <>
-          <ProgressBar fraction={progress.fraction} color={MACRO_COLORS[name]} height={MACRO_BAR_HEIGHT} />
+          <ProgressBar
+            fraction={progress.isOver ? 1 : progress.fraction}
+            color={MACRO_COLORS[name]}
+            height={MACRO_BAR_HEIGHT}
+          />
           <Text
             variant={progress.isOver ? "captionStrong" : "caption"}
             color={progress.isOver ? "onSurface" : "onSurfaceVariant"}
@@ -119,5 +127,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingTop: spacing.sm },
   wrappingRow: { columnGap: spacing.sm },
   macroValue: { flexGrow: 1, columnGap: spacing.xs },
+  stackedValue: { flexDirection: "column" },
   remainder: { marginTop: spacing.xxs },
 });

@@ -14,6 +14,7 @@ export interface MacroTotal {
 }
 
 interface Progress {
+  /** The value's share of the target or, once it is over, the target's share of the value. */
   fraction: number;
   isOver: boolean;
   /** "1,160.5 left" or "40 over". */
@@ -36,7 +37,7 @@ export function computeProgress({ value, target, isAverage }: MacroTotal): Progr
   const isOver = value > target;
   const shortfallKey = isAverage ? "nutrition.under" : "nutrition.left";
   return {
-    fraction: isOver ? 1 : value / Math.max(target, 1),
+    fraction: isOver ? target / value : value / Math.max(target, 1),
     isOver,
     remainderText: t(isOver ? "nutrition.over" : shortfallKey, {
       value: formatNumber(Math.abs(target - value), 1),

@@ -35,6 +35,15 @@ describe("the day", () => {
     expect(await screen.findByLabelText("Calories: 12,059 kcal")).toBeVisible();
   });
 
+  test("opens yesterday from the week strip", async () => {
+    storeEntry(OATS, { eatenOn: getYesterday() });
+    await renderApp({ url });
+
+    await pressButton(`${formatDate(getYesterday(), "weekdayMonthDay")}, food logged`);
+
+    expect(await screen.findByLabelText("Calories: 194.5 kcal")).toBeVisible();
+  });
+
   test("opens a day that the calendar marks as logged", async () => {
     const eatenOn = addCalendarDays(`${getToday().slice(0, 7)}-01`, -15);
     storeEntry(OATS, { eatenOn });

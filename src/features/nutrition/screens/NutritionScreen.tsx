@@ -5,19 +5,16 @@ import { StyleSheet } from "react-native";
 import { useWeekEntries } from "@/services/api/foodEntries";
 import { Chip } from "@/shared/components/Chip";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "@/shared/components/FloatingButton";
-import { Icon } from "@/shared/components/Icon";
 import { IconButton } from "@/shared/components/IconButton";
 import { PullToRefresh } from "@/shared/components/PullToRefresh";
 import { ScrollContent } from "@/shared/components/ScrollContent";
 import { Row } from "@/shared/components/Stack";
 import { TabScreen } from "@/shared/components/TabScreen";
-import { Text } from "@/shared/components/Text";
-import { Touchable } from "@/shared/components/Touchable";
-import { formatDayLabel } from "@/shared/dayLabel";
 import { useToday } from "@/shared/hooks/useToday";
-import { size, spacing } from "@/shared/theme/tokens";
+import { spacing } from "@/shared/theme/tokens";
 import { CalendarSheet } from "../components/CalendarSheet";
 import { DayContent } from "../components/DayContent";
+import { DayTitle } from "../components/DayTitle";
 import { WeekStrip } from "../components/WeekStrip";
 
 export function NutritionScreen(): ReactElement {
@@ -28,7 +25,6 @@ export function NutritionScreen(): ReactElement {
   const [pastDate, setPastDate] = useState<string | null>(null);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const date = pastDate ?? today;
-  const dayLabel = formatDayLabel(date, today);
   const week = useWeekEntries(date);
 
   function selectDate(selectedDate: string): void {
@@ -38,24 +34,7 @@ export function NutritionScreen(): ReactElement {
 
   return (
     <TabScreen
-      title={
-        <Touchable
-          aria-label={t("nutrition.openCalendar", { day: dayLabel })}
-          onPress={() => setIsCalendarOpen(true)}
-          style={styles.title}
-        >
-          <Text
-            role="heading"
-            variant="tabTitle"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.titleText}
-          >
-            {dayLabel}
-          </Text>
-          <Icon name="chevron-down" size={18} color="onSurfaceVariant" />
-        </Touchable>
-      }
+      title={<DayTitle date={date} today={today} onPress={() => setIsCalendarOpen(true)} />}
       actions={
         <Row style={styles.actions}>
           {date !== today && <Chip label={t("common.today")} onPress={() => selectDate(today)} />}
@@ -67,11 +46,7 @@ export function NutritionScreen(): ReactElement {
         </Row>
       }
     >
-      <WeekStrip
-        selectedDate={date}
-        loggedDates={new Set(week.rows.map((entry) => entry.eatenOn))}
-        onSelect={selectDate}
-      />
+      <WeekStrip selectedDate={date} onSelect={selectDate} />
       <ScrollContent
         refreshControl={<PullToRefresh onRefresh={week.query.refetch} />}
         contentContainerStyle={styles.content}
@@ -91,14 +66,6 @@ export function NutritionScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: {
-    flex: 1,
-    minHeight: size.touchTarget,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-  },
-  titleText: { flexShrink: 1 },
   actions: { marginRight: -spacing.sm },
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });
