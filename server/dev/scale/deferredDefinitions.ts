@@ -4,7 +4,7 @@ import { type Job, runJobs } from "./jobs.ts";
 
 const LARGE_TABLE_NAMES = ["workouts", "results", "best_results", "foods", "food_entries", "body_measures"];
 
-/** Drops all foreign keys, and the indexes of the large tables. Building them once is faster than maintaining them. */
+/** Drops all foreign keys, and the indexes and triggers of the large tables, which would slow each insert. */
 export const deferDefinitions: Job = async ({ tx }) => {
   const tableIds = sql`${sql.param(LARGE_TABLE_NAMES)}::regclass[]`;
   await tx.execute(sql`
@@ -18,6 +18,10 @@ export const deferDefinitions: Job = async ({ tx }) => {
     select indrelid::regclass::text, pg_get_indexdef(indexrelid), format('drop index %s', indexrelid::regclass)
     from pg_index
     where indrelid = any(${tableIds}) and not indisprimary
+    union all
+    select tgrelid::regclass::text, pg_get_triggerdef(oid), format('drop trigger %I on %s', tgname, tgrelid::regclass)
+    from pg_trigger
+    where tgrelid = any(${tableIds}) and not tgisinternal
   `);
   const { rows } = await tx.execute<{ statement: string }>(sql`
     select drop_sql as statement from staging.deferred_definitions order by group_name <> 'foreign keys'

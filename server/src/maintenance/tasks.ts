@@ -2,11 +2,13 @@ import type { Queryable } from "../db/connection.ts";
 import { refreshFoodWordsTask, updateFoodPopularityTask } from "../modules/foods/tasks.ts";
 import { refreshWorkoutSearchTask } from "../modules/workouts/discovery/refreshTask.ts";
 import { scoreDistributionTask } from "../modules/leaderboards/percentiles.ts";
+import { leaderboardCountsTask } from "../modules/leaderboards/ranks.ts";
 import { type PeriodicTask, runTask } from "./runTask.ts";
 
 /** The work that the server repeats, in order. A concurrent view refresh needs a unique index on the view. */
 export const PERIODIC_TASKS: PeriodicTask[] = [
   scoreDistributionTask,
+  leaderboardCountsTask,
   refreshWorkoutSearchTask,
   refreshFoodWordsTask,
   updateFoodPopularityTask,

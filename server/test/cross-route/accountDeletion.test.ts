@@ -1,5 +1,6 @@
 import { eq, sql } from "drizzle-orm";
 import { beforeEach, describe, expect, test } from "vitest";
+import { importedUsers } from "../../src/db/schema/importedUsers.ts";
 import { domainScores } from "../../src/db/schema/rankings.ts";
 import { workouts } from "../../src/db/schema/workouts.ts";
 import { createResult as insertResult } from "../../src/modules/results/commands.ts";
@@ -39,6 +40,7 @@ describe("DELETE /me", () => {
     await createResult(member, fixture.publicWorkout.id, { timeS: 700 });
     await createSquad(member, [owner]);
     await server.db.insert(domainScores).values({ userId: owner.userId, domain: "power", score: 50 });
+    await server.db.insert(importedUsers).values({ sourceId: owner.userId, userId: owner.userId });
     // Fails when a new table has a foreign key to a user and the fixture has no row in it.
     expect(await listColumnsContaining(server.db, owner.userId)).toEqual(
       expect.arrayContaining(await listUserForeignKeys(server.db)),

@@ -14,11 +14,15 @@ const FILTERS = [undefined, ...AGE_BRACKETS].flatMap((age) =>
   ),
 );
 
-describe.each([1, 2, 3])("after the random writes of seed %i", (seed) => {
+describe.each([
+  [1, undefined],
+  [2, 3],
+  [3, 20],
+])("after the random writes of seed %i, with range size %s", (seed, rangeSize) => {
   let scenario: Scenario;
 
   beforeAll(async () => {
-    scenario = await runScenario(server, seed);
+    scenario = await runScenario(server, seed, rangeSize);
   });
 
   async function listStoredResults() {

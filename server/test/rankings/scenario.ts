@@ -4,6 +4,7 @@ import fc from "fast-check";
 import { results as resultsTable } from "../../src/db/schema/results.ts";
 import { squadMembers, squads } from "../../src/db/schema/squads.ts";
 import { workouts as workoutsTable } from "../../src/db/schema/workouts.ts";
+import { summarizeLeaderboards } from "../../src/modules/leaderboards/ranks.ts";
 import { getCurrentYear } from "../../src/modules/profiles/schemas.ts";
 import { rebuildRankings } from "../../src/modules/results/rebuild.ts";
 import { computeScore } from "../../src/modules/results/score.ts";
@@ -56,8 +57,11 @@ function getResultFields({ score, rx, daysAgo }: ModelResult) {
   return { ...NO_SCORE, ...score, rx, performedOn: getDateDaysAgo(daysAgo) };
 }
 
-/** Loads random results in bulk, then sends random writes through the API, and applies both to the model. */
-export async function runScenario(server: TestServer, seed: number) {
+/**
+ * Loads random results in bulk, then sends random writes through the API, and applies both to the model.
+ * With a `rangeSize`, the leaderboards are ranked as large ones are, from ranges that precede the writes.
+ */
+export async function runScenario(server: TestServer, seed: number, rangeSize?: number) {
   let drawCount = 0;
 
   function draw<Value>(arbitrary: fc.Arbitrary<Value>) {
@@ -115,6 +119,9 @@ export async function runScenario(server: TestServer, seed: number) {
     })),
   );
   await rebuildRankings(server.db);
+  if (rangeSize !== undefined) {
+    await summarizeLeaderboards(server.db, { minUserCount: 1, rangeSize });
+  }
 
   const operations = {
     async createResult() {

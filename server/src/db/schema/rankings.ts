@@ -1,6 +1,7 @@
 import { type SQL, sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   date,
   index,
   integer,
@@ -44,6 +45,28 @@ export const bestResults = pgTable(
       table.sex,
       table.birthYear,
     ),
+  ],
+);
+
+/**
+ * Counts of `best_results` rows, from which a large leaderboard gets exact ranks without being read in full.
+ * A trigger appends +1 or -1 for each changed row, so writers never wait for each other. A periodic task replaces
+ * those changes with one count for each range of a large leaderboard, sex and birth year.
+ */
+export const leaderboardCounts = pgTable(
+  "leaderboard_counts",
+  {
+    workoutId: uuid().notNull(),
+    /** If true, `sortKey` and `performedOn` are the start of a range. If false, they are those of the changed row. */
+    isRange: boolean().notNull(),
+    sortKey: bigint({ mode: "number" }).notNull(),
+    performedOn: date().notNull(),
+    sex: sexEnum().notNull(),
+    birthYear: smallint().notNull(),
+    userCount: integer().notNull(),
+  },
+  (table) => [
+    index("leaderboard_counts_index").on(table.workoutId, table.isRange, table.sortKey, table.performedOn),
   ],
 );
 

@@ -1,6 +1,6 @@
 import { and, between, type Column, eq, lt, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
-import { bestResults } from "../../db/schema/rankings.ts";
+import { bestResults, type leaderboardCounts } from "../../db/schema/rankings.ts";
 import type { WorkoutRow } from "../../db/schema/workouts.ts";
 import { createNotFoundError, createValidationError } from "../../http/errors.ts";
 import { getCurrentYear } from "../profiles/schemas.ts";
@@ -53,13 +53,24 @@ export function isInAgeBracket(birthYear: Column, ageBracket: AgeBracket): SQL {
   return between(birthYear, currentYear - maxAge, currentYear - minAge);
 }
 
-/** The condition on `best_results`. Every column in it is part of the leaderboard index. */
-export function isOnLeaderboard({ workout, sex, age, rx, squadId }: LeaderboardSelection): SQL | undefined {
+/** The condition of `selection` without its squad. */
+export function isOnWorldLeaderboard(
+  table: typeof bestResults | typeof leaderboardCounts,
+  { workout, sex, age, rx }: LeaderboardSelection,
+): SQL | undefined {
   return and(
-    eq(bestResults.workoutId, workout.id),
-    sex && eq(bestResults.sex, sex),
-    age && isInAgeBracket(bestResults.birthYear, age),
-    rx ? lt(bestResults.sortKey, MIN_SCALED_SORT_KEY) : undefined,
+    eq(table.workoutId, workout.id),
+    sex && eq(table.sex, sex),
+    age && isInAgeBracket(table.birthYear, age),
+    rx ? lt(table.sortKey, MIN_SCALED_SORT_KEY) : undefined,
+  );
+}
+
+/** The condition on `best_results`. Every column in it is part of the leaderboard index. */
+export function isOnLeaderboard(selection: LeaderboardSelection): SQL | undefined {
+  const { squadId } = selection;
+  return and(
+    isOnWorldLeaderboard(bestResults, selection),
     squadId === undefined
       ? undefined
       : sql`${bestResults.userId} in (select user_id from squad_members where squad_id = ${squadId})`,

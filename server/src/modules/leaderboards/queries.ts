@@ -1,4 +1,4 @@
-import { and, count, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Queryable } from "../../db/connection.ts";
 import { getOnlyRow } from "../../db/rows.ts";
@@ -10,12 +10,10 @@ import { createPage, decodeCursor } from "../../http/pagination.ts";
 import type { Score } from "../results/schemas.ts";
 import { isOnLeaderboard, type LeaderboardSelection } from "./filter.ts";
 import { MIN_OTHER_USER_COUNT, PERCENTILE } from "./percentiles.ts";
+import { countLeaderboard, LEADERBOARD_ORDER, type Position, type RankAndCount } from "./ranks.ts";
 import type { Leaderboard, Standing } from "./schemas.ts";
 
 const PAGE_SIZE = 50;
-
-/** Ties go to the earlier date and then to the user id, so that no two users share a rank. */
-export const LEADERBOARD_ORDER = [bestResults.sortKey, bestResults.performedOn, bestResults.userId];
 
 /** The position and rank of a page's last row, then the first page's `userCount` and the caller's rank. */
 const cursorSchema = z.tuple([
@@ -24,13 +22,7 @@ const cursorSchema = z.tuple([
   z.object({ userCount: z.int32(), rank: z.int32().nullable() }),
 ]);
 
-type Position = [sortKey: number, performedOn: string, userId: string];
 type Entry = Score & Pick<ResultRow, "userId" | "rx" | "performedOn" | "sortKey"> & { displayName: string };
-
-interface RankAndCount {
-  rank: number | null;
-  userCount: number;
-}
 
 /** One snapshot for all statements, so that the rows, the rank and the count agree while others write. */
 const SNAPSHOT = { isolationLevel: "repeatable read", accessMode: "read only" } as const;
@@ -63,18 +55,13 @@ export async function findEntry(
   return entry;
 }
 
-/** Counts the leaderboard, and the rows up to the user's, in one index-only scan. */
 async function getRankAndCount(
   db: Queryable,
   userId: string,
   selection: LeaderboardSelection,
 ): Promise<RankAndCount> {
-  const condition = isOnLeaderboard(selection);
-  const entry = await findEntry(db, userId, condition);
-  const rank = entry
-    ? sql<number>`(count(*) filter (where ${LEADERBOARD_ORDER} <= ${getPosition(entry)}))::integer`
-    : sql<null>`null`;
-  return db.select({ rank, userCount: count() }).from(bestResults).where(condition).then(getOnlyRow);
+  const entry = await findEntry(db, userId, isOnLeaderboard(selection));
+  return countLeaderboard(db, selection, entry && getPosition(entry));
 }
 
 export function getLeaderboard(

@@ -7,7 +7,7 @@ import { squadMembers } from "../../db/schema/squads.ts";
 import { workouts } from "../../db/schema/workouts.ts";
 import { getLatestCurrentDate } from "../../http/fields.ts";
 import { createPage, datedSortKeySchema, decodeCursor, type Page } from "../../http/pagination.ts";
-import { LEADERBOARD_ORDER } from "../leaderboards/queries.ts";
+import { LEADERBOARD_ORDER } from "../leaderboards/ranks.ts";
 import type { SquadActivity, SquadFeedItem } from "./schemas.ts";
 
 const FEED_DAY_COUNT = 30;

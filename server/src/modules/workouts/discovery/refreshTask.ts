@@ -3,7 +3,7 @@ import type { PeriodicTask } from "../../../maintenance/runTask.ts";
 
 export const refreshWorkoutSearchTask: PeriodicTask = {
   name: "refresh_workout_search",
-  intervalMinutes: 60,
+  intervalMinutes: 12 * 60,
   async run(tx) {
     // workoutWords reads movementSynonyms.
     for (const view of [featuredWorkouts, movementSynonyms, workoutWords]) {
