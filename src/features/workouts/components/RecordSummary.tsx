@@ -57,7 +57,7 @@ function RecordComparison({ workout, record, history }: RecordSummaryProps): Rea
       ? describePreviousDate(previous.performedOn, today)
       : formatDayLabel(record.performedOn, today);
   return (
-    <Column accessible isFlexible align="flex-end" style={styles.comparison}>
+    <Column isFlexible align="flex-end" style={styles.comparison}>
       {headline ? (
         <Text variant="label" color="success" style={styles.rightAligned}>
           {headline}
@@ -78,23 +78,23 @@ export function RecordSummary(props: RecordSummaryProps): ReactElement {
   const division = t(record.rx ? "training.rx" : "training.scaled");
   return (
     <Column gap="sm" style={styles.summary}>
-      <Row isWrapping gap="sm" align="flex-end">
-        <Column accessible>
-          <Row gap="sm">
-            <Text variant="caption" color="onSurfaceVariant">
-              {t(record.isCapped ? "workouts.cappedRecord" : "workouts.personalRecord")}
-            </Text>
-            {record.syncStatus && <SyncMark status={record.syncStatus} />}
-          </Row>
+      <Column accessible>
+        <Row gap="sm">
+          <Text variant="caption" color="onSurfaceVariant">
+            {t(record.isCapped ? "workouts.cappedRecord" : "workouts.personalRecord")}
+          </Text>
+          {record.syncStatus && <SyncMark status={record.syncStatus} />}
+        </Row>
+        <Row isWrapping gap="sm" align="flex-end">
           <Figure
             value={value}
             unit={unit ? `${unit} · ${division}` : division}
             variant="scoreLarge"
             color="accent"
           />
-        </Column>
-        <RecordComparison {...props} />
-      </Row>
+          <RecordComparison {...props} />
+        </Row>
+      </Column>
       {progress && (
         <TimeSeriesChart label={t("workouts.chart.label")} height={CHART_HEIGHT} {...progress.chart} />
       )}
