@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getErrorText } from "../errorText";
 import { spacing } from "../theme/tokens";
-import { Banner } from "./Banner";
 import { ErrorState } from "./ErrorState";
+import { LoadErrorBanner } from "./LoadErrorBanner";
 import { RowsSkeleton } from "./Skeleton";
 
 /** The part of a react-query result, plain or infinite, that decides a list's state. */
@@ -29,7 +27,6 @@ export function ListStatus({
   isEmpty: boolean;
   emptyState: ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
   const isMissingData = query.data === undefined;
   if (isEmpty && isMissingData && query.error) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
@@ -44,11 +41,7 @@ export function ListStatus({
     const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
     return (
       <View style={{ marginTop: spacing.md }}>
-        <Banner
-          color="onSurfaceVariant"
-          message={getErrorText(query.error)}
-          action={{ label: t("common.retry"), onPress: () => void retry?.() }}
-        />
+        <LoadErrorBanner error={query.error} onRetry={() => retry?.()} />
       </View>
     );
   }

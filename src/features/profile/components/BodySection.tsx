@@ -6,6 +6,7 @@ import { useMeasures } from "@/services/api/measures";
 import { RowGroup } from "@/shared/components/Card";
 import { IconTile } from "@/shared/components/IconTile";
 import { ListRow } from "@/shared/components/ListRow";
+import { LoadErrorBanner } from "@/shared/components/LoadErrorBanner";
 import { SectionHeader } from "@/shared/components/SectionHeader";
 import { Skeleton } from "@/shared/components/Skeleton";
 import { Column } from "@/shared/components/Stack";
@@ -14,7 +15,6 @@ import { MEASURE_METRICS } from "@/shared/profile/measureValues";
 import { SyncMark } from "@/shared/sync/SyncMark";
 import { spacing } from "@/shared/theme/tokens";
 import { useMeasureTrend } from "../hooks/useMeasureTrend";
-import { LoadErrorBanner } from "./LoadErrorBanner";
 import { TrendChart } from "./TrendChart";
 import { TrendSummary } from "./TrendSummary";
 
@@ -53,7 +53,11 @@ function BodyCard(): ReactElement {
     if (query.data) {
       return <BodyInvitation />;
     }
-    return query.error ? <LoadErrorBanner query={query} /> : <Skeleton height={PLOT_HEIGHT} />;
+    return query.error ? (
+      <LoadErrorBanner error={query.error} onRetry={query.refetch} />
+    ) : (
+      <Skeleton height={PLOT_HEIGHT} />
+    );
   }
   return (
     <RowGroup>

@@ -7,12 +7,12 @@ import type { Fitness } from "@/services/api/generated";
 import { zDomain } from "@/services/api/generated/zod.gen";
 import { Button } from "@/shared/components/Button";
 import { Card } from "@/shared/components/Card";
+import { LoadErrorBanner } from "@/shared/components/LoadErrorBanner";
 import { Skeleton } from "@/shared/components/Skeleton";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { FitnessLevelRing } from "@/shared/training/FitnessLevelRing";
 import { DomainChart } from "./DomainChart";
-import { LoadErrorBanner } from "./LoadErrorBanner";
 
 function describeFitnessLevel(fitness: Fitness | undefined): string {
   if (!fitness?.missingDomainCount) {
@@ -54,7 +54,12 @@ export function FitnessCard(): ReactElement {
         </Column>
       </Row>
       {fitness && <DomainChart fitness={fitness} />}
-      {!fitness && (query.error ? <LoadErrorBanner query={query} /> : <DomainChartSkeleton />)}
+      {!fitness &&
+        (query.error ? (
+          <LoadErrorBanner error={query.error} onRetry={query.refetch} />
+        ) : (
+          <DomainChartSkeleton />
+        ))}
       {fitness?.fitnessLevel === null && (
         <Button label={t("profile.findBenchmark")} onPress={() => router.push("/workout/pick")} />
       )}

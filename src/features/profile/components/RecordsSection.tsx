@@ -5,6 +5,7 @@ import { useBenchmarks } from "@/services/api/catalogue";
 import { useBenchmarkRecords } from "@/services/api/fitness";
 import type { Result, Workout } from "@/services/api/generated";
 import { Icon } from "@/shared/components/Icon";
+import { LoadErrorBanner } from "@/shared/components/LoadErrorBanner";
 import { SectionHeader } from "@/shared/components/SectionHeader";
 import { Skeleton } from "@/shared/components/Skeleton";
 import { Row } from "@/shared/components/Stack";
@@ -13,7 +14,6 @@ import { Touchable } from "@/shared/components/Touchable";
 import { radius, spacing } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
 import { ScoreFigure } from "@/shared/training/ScoreFigure";
-import { LoadErrorBanner } from "./LoadErrorBanner";
 
 const TILE_COUNT = 3;
 const TILE_HEIGHT = 76;
@@ -75,7 +75,12 @@ export function RecordsSection(): ReactElement {
         }
       />
       {records && <RecordTiles records={records} />}
-      {!records && (query.error ? <LoadErrorBanner query={query} /> : <Skeleton height={TILE_HEIGHT} />)}
+      {!records &&
+        (query.error ? (
+          <LoadErrorBanner error={query.error} onRetry={query.refetch} />
+        ) : (
+          <Skeleton height={TILE_HEIGHT} />
+        ))}
     </>
   );
 }
