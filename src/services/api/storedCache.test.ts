@@ -27,6 +27,20 @@ test("omits a query that is not marked as stored", async () => {
   expect(restoredClient.getQueryData(["leaderboard"])).toBeUndefined();
 });
 
+test("fetches a restored query again, however recent its data is", async () => {
+  const queryClient = createQueryClient();
+  await queryClient.prefetchQuery({ ...STORED_QUERY, queryKey: ["fitness"], queryFn: () => 69 });
+  const restoredClient = await restartWithCache(queryClient);
+
+  const fitnessLevel = await restoredClient.fetchQuery({
+    ...STORED_QUERY,
+    queryKey: ["fitness"],
+    queryFn: () => 70,
+  });
+
+  expect(fitnessLevel).toBe(70);
+});
+
 test("omits the error of a failed refetch", async () => {
   const queryClient = createQueryClient();
   await queryClient.prefetchQuery({ ...STORED_QUERY, queryKey: ["result"], queryFn: () => "rows" });

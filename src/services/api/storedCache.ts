@@ -38,6 +38,8 @@ function trimQuery(query: StoredQuery): StoredQuery {
       error: null,
       fetchFailureReason: null,
       fetchMeta: null,
+      // The app can end between a synced write and the refetch that follows it, so restored data is never fresh.
+      isInvalidated: true,
     },
   };
 }
