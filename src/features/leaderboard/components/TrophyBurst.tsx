@@ -15,7 +15,7 @@ import { createThemedStyles } from "@/shared/theme/useTheme";
 
 const BADGE_SIZE = 52;
 const RAY_ANGLES = Array.from({ length: 12 }, (_value, index) => index * 30);
-const RAY_TRAVEL = 24;
+const RAY_TRAVEL = 11;
 const DELAY_MS = 150;
 const DURATION_MS = 900;
 
