@@ -1,3 +1,4 @@
+import { useSegments } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,13 +11,15 @@ import { spacing } from "@/shared/theme/tokens";
 import { hideToast, useToastStore } from "@/shared/toastStore";
 
 const TOAST_TIMEOUT_MS = 4000;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 88;
+const FOOTER_CLEARANCE = 88;
+/** Clears the tab bar and the floating button above it. */
+const TAB_CLEARANCE = 142;
 
 /** Shows what synced results changed, the current toast, and Undo for as long as the queue holds a delete back. */
 export function ToastHost(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const segments: string[] = useSegments();
   const queue = useQueue();
   const undoableItem = useQueueState((state) => state.undoableItem);
   const toast = useToastStore((state) => state.toast);
@@ -27,7 +30,7 @@ export function ToastHost(): ReactElement {
   }, [toast]);
   useEffect(() => hideToast, []);
 
-  const bottom = insets.bottom + BOTTOM_OFFSET;
+  const bottom = insets.bottom + (segments.includes("(tabs)") ? TAB_CLEARANCE : FOOTER_CLEARANCE);
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.host, { bottom }]}>
       <View style={styles.toasts}>

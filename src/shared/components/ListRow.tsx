@@ -8,6 +8,8 @@ import { Touchable } from "./Touchable";
 
 interface ListRowProps {
   title: string;
+  /** Follows the title on its line. */
+  tag?: ReactNode;
   subtitle?: ReactNode;
   leading?: ReactNode;
   /** Part of the row's touch area. A pressable row without it or `action` shows a chevron. */
@@ -20,6 +22,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  tag,
   subtitle,
   leading,
   trailing,
@@ -32,9 +35,17 @@ export function ListRow({
     <>
       {leading}
       <Column isFlexible gap="xxs">
-        <Text variant="rowTitle" color={isDestructive ? "danger" : "onSurface"} numberOfLines={2}>
-          {title}
-        </Text>
+        <Row isWrapping style={styles.titleLine}>
+          <Text
+            variant="rowTitle"
+            color={isDestructive ? "danger" : "onSurface"}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {tag}
+        </Row>
         {typeof subtitle === "string" ? subtitle !== "" && <RowSubtitle text={subtitle} /> : subtitle}
       </Column>
       {hasChevron ? <Icon name="chevron-forward" size={18} color="onSurfaceVariant" /> : trailing}
@@ -74,5 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  titleLine: { columnGap: spacing.sm },
+  title: { flexShrink: 1 },
   action: { marginLeft: -spacing.xs, marginRight: spacing.md },
 });

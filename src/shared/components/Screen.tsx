@@ -40,7 +40,7 @@ export function Screen({
             onPress={goBack}
           />
         )}
-        <Column isFlexible>
+        <Column isFlexible style={styles.titles}>
           <Text role="heading" variant="screenTitle" numberOfLines={2}>
             {title}
           </Text>
@@ -65,5 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },
+  titles: { paddingVertical: spacing.xs },
   headerWithoutButton: { paddingLeft: spacing.lg },
 }));

@@ -28,7 +28,7 @@ const useStyles = createThemedStyles((colors) => ({
   tag: {
     maxWidth: "100%",
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xxs,
     borderRadius: radius.tag,
     backgroundColor: colors.surfaceVariant,
   },

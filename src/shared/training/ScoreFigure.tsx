@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useProfile } from "@/services/api/account";
 import type { Score } from "@/services/api/generated";
 import { Figure, type FigureProps } from "../components/Figure";
 import { Column, Row } from "../components/Stack";
-import { Tag } from "../components/Tag";
 import { useIsNarrowScreen } from "../hooks/useIsNarrowScreen";
 import { formatScore, type ScoredWorkout } from "./formatScore";
+import { PrTag } from "./PrTag";
 
 interface ScoreFigureProps extends Pick<FigureProps, "variant" | "color"> {
   score: Score;
@@ -16,12 +15,11 @@ interface ScoreFigureProps extends Pick<FigureProps, "variant" | "color"> {
 
 /** A score in the user's units, after its PR mark. On a narrow screen the mark sits above it. */
 export function ScoreFigure({ score, workout, isPr, ...figureProps }: ScoreFigureProps): ReactElement {
-  const { t } = useTranslation();
   const { units } = useProfile();
   const isNarrow = useIsNarrowScreen();
   const content = (
     <>
-      {isPr && <Tag isAccent icon="trophy" label={t("training.pr")} />}
+      {isPr && <PrTag />}
       <Figure {...formatScore(score, workout, units)} {...figureProps} />
     </>
   );

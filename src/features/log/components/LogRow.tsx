@@ -6,6 +6,7 @@ import type { SyncedRow } from "@/services/sync/rows";
 import { ListRow } from "@/shared/components/ListRow";
 import { SyncMark } from "@/shared/sync/SyncMark";
 import { describeResult } from "@/shared/training/describeResult";
+import { PrTag } from "@/shared/training/PrTag";
 import { ScoreFigure } from "@/shared/training/ScoreFigure";
 import { WorkoutIcon } from "@/shared/training/WorkoutIcon";
 
@@ -15,9 +16,10 @@ export function LogRow({ result }: { result: SyncedRow<Result> }): ReactElement 
   return (
     <ListRow
       title={result.workout.name}
+      tag={result.isPr && <PrTag />}
       subtitle={result.syncStatus ? <SyncMark status={result.syncStatus} /> : describeResult(result, sex)}
       leading={<WorkoutIcon scoring={result.workout.scoring} />}
-      trailing={<ScoreFigure score={result} workout={result.workout} isPr={result.isPr} />}
+      trailing={<ScoreFigure score={result} workout={result.workout} />}
       onPress={() => router.push(`/workout/${result.workoutId}`)}
     />
   );
