@@ -1,6 +1,6 @@
 import { writeFileSync } from "node:fs";
 
-// Writes assets/sounds/*.wav. Run it from the project's root: npx tsx dev/generateTimerSounds.ts
+// Writes assets/sounds/*.wav. Run it with `npm run generate:sounds`.
 
 const SAMPLE_RATE = 16_000;
 const FADE_S = 0.008;

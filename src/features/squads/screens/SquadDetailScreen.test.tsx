@@ -121,7 +121,7 @@ describe("the owner", () => {
 
     await chooseMenuAction("New invite code");
 
-    await waitFor(() => expect(screen.queryByText("K7MP 4XRD")).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText("K7MP 4XRD").length).toBe(0));
     expect(screen.getByText(new RegExp(`^${squad.inviteCode.slice(0, 4)} `))).toBeVisible();
   });
 

@@ -74,7 +74,7 @@ test("marks a result as pending until the server is reachable again", async () =
 
   reconnectServer();
 
-  await waitFor(() => expect(screen.queryByText("Pending")).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText("Pending").length).toBe(0));
   expect(screen.getByText("235")).toBeVisible();
 });
 
