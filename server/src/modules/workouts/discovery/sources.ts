@@ -1,12 +1,12 @@
-import { type SQL, sql } from "drizzle-orm";
-import { matchAll } from "../../search/tsQuery.ts";
+import { and, type SQL, sql } from "drizzle-orm";
 
 // Each function returns a statement that selects the ids of matching workouts in a deterministic order.
 
 const NEWEST_WORKOUT_COUNT = 5000;
 
+/** With one condition for each tsquery, the GIN index skips ahead in each of them to the others' next match. */
 function matchVector(vector: SQL, tsQueries: string[]): SQL {
-  return tsQueries.length === 0 ? sql`true` : sql`${vector} @@ ${matchAll(tsQueries)}::tsquery`;
+  return and(...tsQueries.map((tsQuery) => sql`${vector} @@ ${tsQuery}::tsquery`)) ?? sql`true`;
 }
 
 /**
