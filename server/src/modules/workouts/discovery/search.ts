@@ -4,6 +4,7 @@ import { type WorkoutRow, workouts } from "../../../db/schema/workouts.ts";
 import { createSearchPage, getMatchLimit, type SearchPage } from "../../search/paging.ts";
 import type { WordAlternatives } from "../../search/tsQuery.ts";
 import { splitSearchWords } from "../../search/words.ts";
+import { addMisspelledBenchmarks } from "./misspelledBenchmarks.ts";
 import type { WorkoutSearchQuery } from "./schemas.ts";
 import { selectIndexedIds, selectNewestIds, selectRankedIds } from "./sources.ts";
 import { buildFilterTsQueries, buildWordTsQueries, matchAttribute } from "./tsQuery.ts";
@@ -55,7 +56,7 @@ async function collectIds(tx: Queryable, search: Search, corrections: WordAltern
 async function findMatchingIds(tx: Queryable, search: Search): Promise<string[]> {
   const ids = await collectIds(tx, search, new Map());
   if (ids.length > 0) {
-    return ids;
+    return addMisspelledBenchmarks(tx, ids, search);
   }
   const corrections = await findWorkoutWordCorrections(tx, search.userId, search.words);
   return corrections.size > 0 ? collectIds(tx, search, corrections) : [];

@@ -41,6 +41,14 @@ export function selectRankedIds(
     order by ${order}`;
 }
 
+/** The benchmarks whose name matches `nameTsQuery`, in the catalogue's order. */
+export function selectBenchmarkIds(nameTsQuery: string, filters: string[]): SQL {
+  return sql`
+    select id from featured_workouts left join benchmark_positions on workout_id = id
+    where is_benchmark and ${matchVector(sql`name_vector`, [nameTsQuery])} and ${matchVector(sql`search_vector`, filters)}
+    order by position, id`;
+}
+
 /** Scans the newest public workouts. This fills the page for any frequent word, prefix or filter. */
 export function selectNewestIds(tsQueries: string[]): SQL {
   return sql`
