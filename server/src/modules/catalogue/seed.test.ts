@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
+import { getJson, insertOtherUsers } from "../../../test/rankings/community.ts";
 import { createResult } from "../../../test/requests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
 import { workouts } from "../../db/schema/workouts.ts";
@@ -10,10 +11,6 @@ const server = await startTestServer();
 const user = await server.createUser();
 const franId = getBenchmarkId("Fran");
 
-async function getBody(path: string) {
-  return (await user.api.get(path).expect(200)).body;
-}
-
 async function overwriteFran() {
   await server.db
     .update(workouts)
@@ -22,20 +19,20 @@ async function overwriteFran() {
 }
 
 test.each(["/benchmarks", "/movements"])("leaves %s unchanged when run again", async (path) => {
-  const expectedBody = await getBody(path);
+  const expectedBody = await getJson(user, path);
 
   await seedCatalogue(server.db);
 
-  expect(await getBody(path)).toEqual(expectedBody);
+  expect(await getJson(user, path)).toEqual(expectedBody);
 });
 
 test("updates a benchmark that differs from its seed file", async () => {
-  const expectedBody = await getBody(`/workouts/${franId}`);
+  const expectedBody = await getJson(user, `/workouts/${franId}`);
   await overwriteFran();
 
   await seedCatalogue(server.db);
 
-  expect(await getBody(`/workouts/${franId}`)).toEqual(expectedBody);
+  expect(await getJson(user, `/workouts/${franId}`)).toEqual(expectedBody);
 });
 
 test("keeps the results of a benchmark that it updates", async () => {
@@ -44,5 +41,57 @@ test("keeps the results of a benchmark that it updates", async () => {
 
   await seedCatalogue(server.db);
 
-  expect((await getBody(`/workouts/${franId}/results`)).items).toMatchObject([{ id: result.id, isPr: true }]);
+  expect((await getJson(user, `/workouts/${franId}/results`)).items).toMatchObject([
+    { id: result.id, isPr: true },
+  ]);
+});
+
+describe("a changed ranked limit", () => {
+  /** Saves a plausible and an implausible time while the benchmark has `maxRankedScoreNorm`. */
+  async function logUnderLimit(benchmarkKey: string, maxRankedScoreNorm: number) {
+    const workoutId = getBenchmarkId(benchmarkKey);
+    await server.db.update(workouts).set({ maxRankedScoreNorm }).where(eq(workouts.id, workoutId));
+    await createResult(user, workoutId, { timeS: 600 });
+    await createResult(user, workoutId, { timeS: 5 });
+    return workoutId;
+  }
+
+  test.each([
+    ["a stricter", "Grace", -1],
+    ["a looser", "Isabel", -1000],
+  ])("moves the PR to the best result within %s limit", async (_, benchmarkKey, oldLimit) => {
+    const workoutId = await logUnderLimit(benchmarkKey, oldLimit);
+
+    await seedCatalogue(server.db);
+
+    expect((await getJson(user, `/workouts/${workoutId}/results`)).items).toMatchObject([
+      { timeS: 5, isRanked: false, isPr: false },
+      { timeS: 600, isRanked: true, isPr: true },
+    ]);
+  });
+
+  test("replaces the leaderboard row of a result that is no longer ranked", async () => {
+    const workoutId = await logUnderLimit("Diane", -1);
+
+    await seedCatalogue(server.db);
+
+    expect((await getJson(user, `/leaderboard/${workoutId}`)).items).toMatchObject([{ rank: 1, timeS: 600 }]);
+  });
+
+  test("gives a percentile to a result that becomes ranked", async () => {
+    const workoutId = await logUnderLimit("Karen", -1000);
+    const workout = await getJson(user, `/workouts/${workoutId}`);
+    await insertOtherUsers(
+      server.db,
+      workout,
+      Array.from({ length: 20 }, () => ({ timeS: 1200 })),
+    );
+
+    await seedCatalogue(server.db);
+
+    expect((await getJson(user, `/workouts/${workoutId}/results`)).items).toMatchObject([
+      { timeS: 5, percentile: null },
+      { timeS: 600, percentile: 100 },
+    ]);
+  });
 });

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { Database, Queryable } from "../../db/connection.ts";
 import { benchmarkPositions } from "../../db/schema/catalogue.ts";
 import { movements, workouts } from "../../db/schema/workouts.ts";
+import { applyRankedLimits } from "../results/rankedLimits.ts";
 import { readBenchmarks } from "./benchmarks.ts";
 import { movementSchema } from "./schemas.ts";
 import { readSeedFile } from "./seedFiles.ts";
@@ -30,8 +31,9 @@ async function seedBenchmarks(db: Queryable): Promise<void> {
 }
 
 export async function seedCatalogue(db: Database): Promise<void> {
-  await db.transaction(async (transaction) => {
-    await seedMovements(transaction);
-    await seedBenchmarks(transaction);
+  await db.transaction(async (tx) => {
+    await seedMovements(tx);
+    await seedBenchmarks(tx);
   });
+  await applyRankedLimits(db);
 }

@@ -6,6 +6,7 @@ import { users } from "../../db/schema/auth.ts";
 import { type ProfileRow, profiles } from "../../db/schema/profiles.ts";
 import { ApiError } from "../../http/errors.ts";
 import { updateRankings } from "../results/rankings.ts";
+import { isAnyUser } from "../results/scope.ts";
 import type { ProfileInput } from "./schemas.ts";
 
 export async function findProfile(db: Queryable, userId: string): Promise<ProfileRow | null> {
@@ -41,6 +42,16 @@ export async function lockProfile(tx: Queryable, userId: string): Promise<Profil
     throw createAccountDeletedError();
   }
   return profile;
+}
+
+/** Locks in id order, so that two batches cannot deadlock. */
+export async function lockProfiles(tx: Queryable, userIds: string[]): Promise<void> {
+  await tx
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(isAnyUser(profiles.id, userIds))
+    .orderBy(profiles.id)
+    .for("no key update");
 }
 
 /** Leaderboards filter by sex and birth year, and percentiles depend on sex. The upsert takes the profile lock. */
