@@ -49,12 +49,11 @@ const PLAIN_WORDS = new Set(
   whole with without`.split(/\s+/),
 );
 
-/** Words that describe a preserved, substitute or unfinished form, which a query without them rarely means. */
+/** Words that describe a preserved, dietetic, substitute or unfinished form, which a query without them rarely means. */
 const PROCESSED_WORDS = new Set(
-  `breaded candied canned concentrate condensed dehydrated dried dry evaporated flakes fortified frozen
-  imitation industrial instant meatless mix pickled powder sprouted substitute sweetened unprepared`.split(
-    /\s+/,
-  ),
+  `breaded candied canned concentrate condensed dehydrated diet dried dry evaporated flakes fortified free frozen
+  imitation industrial instant low meatless mix no pickled powder reduced sprouted substitute sweetened
+  unprepared`.split(/\s+/),
 );
 
 function splitWords(text: string): string[] {
@@ -111,6 +110,8 @@ function computeCost(candidate: Candidate, terms: QueryTerm[], variantCounts: Ma
     { words: detailWords, cost: COSTS.detailMatch },
     { words: splitWords(candidate.brand), cost: COSTS.brandMatch },
   ];
+  // Many variants of a food that the publisher does not mark as commonly eaten are no sign of a staple.
+  const variantCount = candidate.prominence > 0 ? (variantCounts.get(getVariantKey(candidate)) ?? 1) : 1;
   return sumValues([
     ...terms.map((term) => getTermCost(term, fields)),
     ...headWords.map((word, index) =>
@@ -124,7 +125,7 @@ function computeCost(candidate: Candidate, terms: QueryTerm[], variantCounts: Ma
     COSTS.source[candidate.source],
     COSTS.prominencePoint * candidate.prominence,
     COSTS.tenfoldUserCount * Math.log10(candidate.userCount + 1),
-    COSTS.twofoldVariantCount * Math.log2(variantCounts.get(getVariantKey(candidate)) ?? 1),
+    COSTS.twofoldVariantCount * Math.log2(variantCount),
     candidate.isOwn ? COSTS.ownFood : 0,
   ]);
 }

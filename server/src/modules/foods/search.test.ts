@@ -47,8 +47,15 @@ describe("the starter library", () => {
     ["chiken brest", /^Chicken breast, meat only/],
     ["chick brea", /^Chicken breast, meat only/],
     ["hot dog", /^Frankfurter/],
+    ["popcorn", /^Popcorn, air-popped$/],
+    ["mayonnaise", /^Mayonnaise salad dressing, soybean oil, with salt$/],
+    ["lamb", /^Ground lamb/],
   ])("has the plain food among the first three for %s", async (q, expectedName) => {
     expect((await searchNames(q)).slice(0, 3)).toContainEqual(expect.stringMatching(expectedName));
+  });
+
+  test("leads with a diet variant when the query asks for it", async () => {
+    expect((await searchNames("low fat popcorn"))[0]).toBe("Popcorn, microwave, low fat");
   });
 
   test.each(["common", "restaurant", "grocery"])("filters by the source %s", async (source) => {
