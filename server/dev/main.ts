@@ -18,5 +18,6 @@ const previewSupport = Router()
 await runCommand(async () => {
   createLocalIdentityProvider(devConfig.OIDC_ISSUER, devConfig.OIDC_CLIENT_ID).listen(identityProviderPort);
   const logger = pino({ level: "warn" });
-  await startServer(devConfig, pino({ level: "warn" }), [previewSupport]);
+  await startServer(devConfig, logger, [previewSupport]);
+  startScheduler(devConfig.DATABASE_URL, logger, PERIODIC_TASKS);
 });
