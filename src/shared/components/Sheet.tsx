@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { SlideInDown } from "react-native-reanimated";
+import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, spacing } from "../theme/tokens";
 import { createThemedStyles } from "../theme/useTheme";
@@ -10,7 +10,8 @@ import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 
-const ENTRY_ANIMATION = SlideInDown.duration(220);
+/** `SlideInDown` would end at the panel's initial `originY`, even if the keyboard or loaded content has changed it since. */
+const ENTRY_ANIMATION = FadeInDown.duration(220);
 
 export interface SheetProps {
   title: string;
