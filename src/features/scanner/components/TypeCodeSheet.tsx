@@ -21,7 +21,7 @@ export function TypeCodeSheet({ onSubmit, onClose }: TypeCodeSheetProps): ReactE
     .string()
     .transform((text) => text.replace(/[\s-]/g, ""))
     .refine((code) => zBarcode.safeParse(code).success, t("scanner.codeInvalid"));
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(z.object({ code: codeField })),
     defaultValues: { code: "" },
   });
@@ -33,6 +33,7 @@ export function TypeCodeSheet({ onSubmit, onClose }: TypeCodeSheetProps): ReactE
   return (
     <SheetModal
       title={t("scanner.typeCode")}
+      onShow={() => setFocus("code")}
       onClose={onClose}
       footer={<Button label={t("scanner.lookUp")} onPress={submitCode} />}
     >
@@ -42,7 +43,6 @@ export function TypeCodeSheet({ onSubmit, onClose }: TypeCodeSheetProps): ReactE
         label={t("scanner.codeLabel")}
         hint={t("scanner.codeHint")}
         inputMode="numeric"
-        autoFocus
         onSubmitEditing={submitCode}
       />
     </SheetModal>
