@@ -1,6 +1,6 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { parseISO } from "date-fns/parseISO";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Button } from "@/shared/components/Button";
@@ -9,16 +9,20 @@ import { useTheme } from "@/shared/theme/useTheme";
 import { toCalendarDate } from "@/utils/dates";
 import type { DatePickerProps } from "../DeviceServices";
 
-/** Android opens its own dialog when the picker mounts. */
-function AndroidDatePicker({ date, maxDate, onSelect, onClose }: DatePickerProps): ReactElement {
-  return (
-    <DateTimePicker
-      value={parseISO(date)}
-      maximumDate={parseISO(maxDate)}
-      onValueChange={(_event, selectedDate) => onSelect(toCalendarDate(selectedDate))}
-      onDismiss={onClose}
-    />
-  );
+/** Opens Android's dialog once. The library's component would reset the dialog's selection to `date` on each render. */
+function AndroidDatePicker({ date, maxDate, onSelect, onClose }: DatePickerProps): null {
+  const handleSelect = useEffectEvent(onSelect);
+  const handleClose = useEffectEvent(onClose);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      value: parseISO(date),
+      maximumDate: parseISO(maxDate),
+      onValueChange: (_event, selectedDate) => handleSelect(toCalendarDate(selectedDate)),
+      onDismiss: () => handleClose(),
+    });
+    return () => void DateTimePickerAndroid.dismiss("date");
+  }, [date, maxDate]);
+  return null;
 }
 
 /** The iOS calendar also reports a change while its month wheel turns, so the user confirms the date. */

@@ -1,5 +1,5 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, renderAsync, screen } from "@testing-library/react-native";
 import { AuthRequest } from "expo-auth-session";
 import * as SecureStore from "expo-secure-store";
 import { Alert, Platform } from "react-native";
@@ -69,29 +69,53 @@ test("tokens are written to the secure store", async () => {
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith("session", "tokens", expect.anything());
 });
 
-test("the date picker reports the local calendar date", async () => {
-  const onSelect = jest.fn();
+describe("DatePicker", () => {
+  const openDialog = jest.mocked(DateTimePickerAndroid.open);
   const metrics = {
     frame: { x: 0, y: 0, width: 390, height: 844 },
     insets: { top: 0, left: 0, right: 0, bottom: 0 },
   };
-  render(
-    <SafeAreaProvider initialMetrics={metrics}>
-      <phoneDeviceServices.DatePicker
-        date="2027-01-10"
-        maxDate="2027-01-10"
-        onSelect={onSelect}
-        onClose={jest.fn()}
-      />
-    </SafeAreaProvider>,
-  );
 
-  await act(async () =>
-    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2027, 0, 3, 23, 30)),
-  );
-  if (Platform.OS === "ios") {
-    fireEvent.press(screen.getByRole("button", { name: "Done" }));
+  function createPicker(onSelect = jest.fn()) {
+    return (
+      <SafeAreaProvider initialMetrics={metrics}>
+        <phoneDeviceServices.DatePicker
+          date="2027-01-10"
+          maxDate="2027-01-10"
+          onSelect={onSelect}
+          onClose={jest.fn()}
+        />
+      </SafeAreaProvider>
+    );
   }
 
-  expect(onSelect).toHaveBeenCalledWith("2027-01-03");
+  function selectDate(date: Date) {
+    const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
+    if (Platform.OS === "ios") {
+      act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange(event, date));
+      fireEvent.press(screen.getByRole("button", { name: "Done" }));
+    } else {
+      openDialog.mock.lastCall?.[0].onValueChange?.(event, date);
+    }
+  }
+
+  beforeEach(() => openDialog.mockClear());
+
+  test("reports the local calendar date", async () => {
+    const onSelect = jest.fn();
+    await renderAsync(createPicker(onSelect));
+
+    selectDate(new Date(2027, 0, 3, 23, 30));
+
+    expect(onSelect).toHaveBeenCalledWith("2027-01-03");
+  });
+
+  test("does not reopen Android's dialog when its parent renders again", async () => {
+    await renderAsync(createPicker());
+    openDialog.mockClear();
+
+    await screen.rerenderAsync(createPicker());
+
+    expect(openDialog).not.toHaveBeenCalled();
+  });
 });
