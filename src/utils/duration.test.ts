@@ -23,6 +23,14 @@ test.each([
 });
 
 test.each([
+  ["0:0422", "0:42", "4:22"],
+  ["0:0422", "0:04", "4:22"],
+  ["4:", "0:42", "0:04"],
+])("keystrokes that produce %s before %s is displayed give %s", (text, previousText, expectedText) => {
+  expect(formatDurationInput(text, previousText)).toBe(expectedText);
+});
+
+test.each([
   ["20:15", 1215],
   ["62:30", 3750],
   ["1:02:30", 3750],

@@ -27,7 +27,9 @@ export function formatDurationInput(text: string, previousText: string): string 
   const isKeystroke =
     Math.abs(text.length - previousText.length) === 1 &&
     (text.startsWith(previousText) || previousText.startsWith(text));
-  if (!isKeystroke && /\D/.test(text.trim())) {
+  // During fast typing, the native input applies several keystrokes before it receives the formatted text: `0:0422`, `4:`.
+  const isKeystrokeBurst = previousText !== "" && /^[\d:]+:(\d{3,})?$/.test(text);
+  if (!isKeystroke && !isKeystrokeBurst && /\D/.test(text.trim())) {
     return text;
   }
   const digits = text.replace(/\D/g, "").replace(/^0+/, "").slice(0, 6);

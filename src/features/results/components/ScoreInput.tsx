@@ -71,6 +71,8 @@ export function ScoreInput({
           fontVariant,
           fontSize: fittingFontSize,
           height: lineHeight,
+          // With Android's font padding the text is taller than `lineHeight`, and scrolls inside the input.
+          includeFontPadding: false,
           textAlign: "center",
         }}
       />
