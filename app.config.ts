@@ -5,7 +5,16 @@ const IDENTIFIER = "app.repmark";
 const LIGHT_BACKGROUND = "#F5F3EE";
 const DARK_BACKGROUND = "#131211";
 
-const isDevelopment = process.env.APP_ENV === "development";
+/** React Native's template and libraries declare these. No feature uses them. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.ACCESS_WIFI_STATE",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+];
+
+// Expo sets NODE_ENV for a release build, which overrides an APP_ENV that is still exported in the shell.
+const isDevelopment = process.env.APP_ENV === "development" && process.env.NODE_ENV !== "production";
 
 function readSetting(name: string): string {
   const value = process.env[name] ?? "";
@@ -35,6 +44,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: IDENTIFIER, config: { usesNonExemptEncryption: false } },
   android: {
     package: IDENTIFIER,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: "./assets/mark-light.png",
       monochromeImage: "./assets/mark-light.png",
@@ -43,7 +53,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-router",
-    "expo-localization",
+    // The text is English. Android would otherwise mirror the layout on a phone set to a right-to-left language.
+    ["expo-localization", { supportsRTL: false }],
     "expo-web-browser",
     "@react-native-community/datetimepicker",
     [
