@@ -53,8 +53,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-router",
-    // The text is English. Android would otherwise mirror the layout on a phone set to a right-to-left language.
-    ["expo-localization", { supportsRTL: false }],
+    "expo-localization",
     "expo-web-browser",
     "@react-native-community/datetimepicker",
     [
