@@ -48,6 +48,15 @@ test("follows a change of sex into the other pool", async () => {
   expect(await getJson(user, "/results")).toMatchObject({ items: [{ percentile: 30 }] });
 });
 
+test("follows the community in the log, without another request by the user", async () => {
+  const { user, workout } = await createPool(20);
+  await createResult(user, workout.id, { reps: 13 });
+
+  await insertOtherUsers(db, workout, Array(20).fill({ reps: 5000 }));
+
+  expect(await getJson(user, "/results")).toMatchObject({ items: [{ percentile: 30 }] });
+});
+
 test("is exact without a refresh in a pool of under 1,000", async () => {
   const { user, workout } = await createPool(900);
   await insertOtherUsers(db, workout, Array(90).fill({ reps: 5000 }));

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { profiles } from "../../db/schema/profiles.ts";
 import { bestResults } from "../../db/schema/rankings.ts";
@@ -6,14 +6,13 @@ import { results } from "../../db/schema/results.ts";
 import { squadMembers } from "../../db/schema/squads.ts";
 import { workouts } from "../../db/schema/workouts.ts";
 import { getLatestCurrentDate } from "../../http/fields.ts";
-import { createPage, datedSortKeySchema, decodeCursor, type Page } from "../../http/pagination.ts";
+import type { Page } from "../../http/pagination.ts";
 import { LEADERBOARD_ORDER } from "../leaderboards/ranks.ts";
+import { createResultPage, isAfterResultCursor, NEWEST_RESULT_FIRST } from "../results/paging.ts";
 import type { SquadActivity, SquadFeedItem } from "./schemas.ts";
 
 const FEED_DAY_COUNT = 30;
 const PAGE_SIZE = 30;
-
-const NEWEST_FIRST = [desc(results.performedOn), desc(results.createdAt), desc(results.id)];
 
 const activityColumns = {
   id: results.id,
@@ -55,7 +54,7 @@ export async function getLatestActivityBySquadId(
     .from(results)
     .innerJoin(workouts, eq(workouts.id, results.workoutId))
     .where(and(eq(results.userId, squadMembers.userId), isInFeed()))
-    .orderBy(...NEWEST_FIRST)
+    .orderBy(...NEWEST_RESULT_FIRST)
     .limit(1);
   const rows = await db
     .selectDistinctOn([squadMembers.squadId], { squadId: squadMembers.squadId, ...activityColumns })
@@ -64,7 +63,7 @@ export async function getLatestActivityBySquadId(
     .innerJoin(results, eq(results.id, latestResultId))
     .innerJoin(workouts, eq(workouts.id, results.workoutId))
     .where(inArray(squadMembers.squadId, squadIds))
-    .orderBy(squadMembers.squadId, ...NEWEST_FIRST);
+    .orderBy(squadMembers.squadId, ...NEWEST_RESULT_FIRST);
   return new Map(rows.map((row) => [row.squadId, row]));
 }
 
@@ -97,22 +96,15 @@ export async function listFeed(
   squadId: string,
   cursor: string | undefined,
 ): Promise<Page<SquadFeedItem>> {
-  const sortKey = decodeCursor(datedSortKeySchema, cursor);
   const rows = await db
     .select(activityColumns)
     .from(squadMembers)
     .innerJoin(profiles, eq(profiles.id, squadMembers.userId))
     .innerJoin(results, eq(results.userId, squadMembers.userId))
     .innerJoin(workouts, eq(workouts.id, results.workoutId))
-    .where(
-      and(
-        eq(squadMembers.squadId, squadId),
-        isInFeed(),
-        sortKey && sql`(${results.performedOn}, ${results.createdAt}, ${results.id}) < ${sortKey}`,
-      ),
-    )
-    .orderBy(...NEWEST_FIRST)
+    .where(and(eq(squadMembers.squadId, squadId), isInFeed(), isAfterResultCursor(cursor)))
+    .orderBy(...NEWEST_RESULT_FIRST)
     .limit(PAGE_SIZE + 1);
-  const page = createPage(rows, PAGE_SIZE, (row) => [row.performedOn, row.createdAt, row.id]);
+  const page = createResultPage(rows, PAGE_SIZE);
   return { ...page, items: await addSquadRanks(db, squadId, page.items) };
 }
