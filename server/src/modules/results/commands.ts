@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { results } from "../../db/schema/results.ts";
-import { createIdConflictError } from "../../http/errors.ts";
+import { createIdConflictError, createValidationError } from "../../http/errors.ts";
 import { lockProfile } from "../profiles/queries.ts";
 import { getVisibleWorkout } from "../workouts/queries.ts";
 import { findOwnResult, getOwnResult, type ResultWithWorkout } from "./queries.ts";
@@ -33,6 +33,13 @@ export function createResult(
   });
 }
 
+/** The heaviest stored set would otherwise replace the new `loadKg` without notice. */
+function assertLoadIsEditable(result: ResultWithWorkout, { loadKg, sets }: ResultChanges): void {
+  if (result.sets !== null && sets === undefined && typeof loadKg === "number" && loadKg !== result.loadKg) {
+    throw createValidationError({ loadKg: ["Requires sets to be changed or set to null as well"] });
+  }
+}
+
 export function updateResult(
   db: Queryable,
   userId: string,
@@ -42,6 +49,7 @@ export function updateResult(
   return db.transaction(async (tx) => {
     await lockProfile(tx, userId);
     const result = await getOwnResult(tx, userId, resultId);
+    assertLoadIsEditable(result, changes);
     const score = computeScore(result.workout, { ...result, ...changes }, { wasCapped: result.isCapped });
     await tx
       .update(results)

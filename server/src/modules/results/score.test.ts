@@ -150,6 +150,15 @@ describe("editing", () => {
     expect(body).toMatchObject({ ...changes, scoreNorm: -99_922 });
   });
 
+  test("rejects a new load that the stored sets would override", async () => {
+    const workout = await createWorkout(user, { scoring: "load" });
+    const result = await createResult(user, workout.id, { sets: [{ reps: 3, loadKg: 100 }] });
+
+    const response = await user.api.patch(`/results/${result.id}`).send({ loadKg: 120 }).expect(422);
+
+    expect(Object.keys(response.body.fieldErrors)).toEqual(["loadKg"]);
+  });
+
   test("keeps a capped result editable after the workout's cap was removed", async () => {
     const workout = await createWorkout(user, { timeCapS: 720 });
     const result = await createResult(user, workout.id, { isCapped: true, reps: 78 });
