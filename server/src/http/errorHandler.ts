@@ -3,14 +3,22 @@ import type { NextFunction, Request, Response } from "express";
 import { z } from "zod";
 import { ApiError } from "./errors.ts";
 
-/** The shape of the errors that Express and its body parser raise for an unreadable request. */
-const unreadableRequestErrorSchema = z.object({ status: z.number().min(400).max(499), message: z.string() });
+/** The body parser's errors have `expose`. A `status` alone could be that of a response from the identity provider. */
+const unreadableBodyErrorSchema = z.object({
+  expose: z.literal(true),
+  status: z.number(),
+  message: z.string(),
+});
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  const { data } = unreadableRequestErrorSchema.safeParse(error);
+  // The router throws this for a path with invalid percent-encoding.
+  if (error instanceof URIError) {
+    return new ApiError("malformed_request", error.message);
+  }
+  const { data } = unreadableBodyErrorSchema.safeParse(error);
   if (data) {
     return new ApiError(data.status === 413 ? "body_too_large" : "malformed_request", data.message);
   }
