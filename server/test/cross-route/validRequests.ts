@@ -34,14 +34,14 @@ function buildSquadLeaderboardInput({ publicWorkout, squad }: Fixture) {
 }
 
 /** Need no access token. */
-export const PUBLIC_REQUESTS = listRequests({
+const PUBLIC_REQUESTS = listRequests({
   createSession: async (_, provider) => ({ body: await provider.requestAuthorizationCode("someone") }),
   refreshSession: ({ owner }) => ({ body: { refreshToken: owner.refreshToken } }),
   getHealth: () => ({}),
 });
 
 /** Refer only to shared rows and to the caller's own, so they succeed for any user. */
-export const UNRESTRICTED_REQUESTS = listRequests({
+const UNRESTRICTED_REQUESTS = listRequests({
   deleteSession: () => ({}),
   getAccount: () => ({}),
   saveProfile: () => ({ body: buildProfileInput() }),

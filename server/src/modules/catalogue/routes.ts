@@ -1,9 +1,8 @@
-import { eq, getTableColumns } from "drizzle-orm";
 import { z } from "zod";
-import { benchmarkPositions } from "../../db/schema/catalogue.ts";
-import { movements, workouts } from "../../db/schema/workouts.ts";
+import { movements } from "../../db/schema/workouts.ts";
 import { defineRoute } from "../../http/route.ts";
 import { workoutSchema } from "../workouts/schemas.ts";
+import { listBenchmarks } from "./queries.ts";
 import { movementSchema } from "./schemas.ts";
 
 export const catalogueRoutes = [
@@ -24,12 +23,7 @@ export const catalogueRoutes = [
     path: "/benchmarks",
     responses: { 200: z.object({ items: z.array(workoutSchema) }) },
     async handle(_request, { db }) {
-      const items = await db
-        .select(getTableColumns(workouts))
-        .from(benchmarkPositions)
-        .innerJoin(workouts, eq(workouts.id, benchmarkPositions.workoutId))
-        .orderBy(benchmarkPositions.position);
-      return { status: 200, body: { items } };
+      return { status: 200, body: { items: await listBenchmarks(db) } };
     },
   }),
 ];

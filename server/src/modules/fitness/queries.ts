@@ -1,9 +1,9 @@
-import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
-import { benchmarkPositions } from "../../db/schema/catalogue.ts";
 import { domainScores } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
 import { domainEnum, type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
+import { listBenchmarks } from "../catalogue/queries.ts";
 import { findProfile, lockProfile } from "../profiles/queries.ts";
 import { listResultsWhere, type ResultWithWorkout } from "../results/queries.ts";
 import { updateComparisons } from "../results/rankings.ts";
@@ -28,16 +28,11 @@ async function listDomainResults(db: Queryable, userId: string): Promise<DomainR
   );
 }
 
-/** In the catalogue's order, which starts with the best known. */
 function listUntriedBenchmarks(db: Queryable, userId: string): Promise<WorkoutRow[]> {
-  return db
-    .select(getTableColumns(workouts))
-    .from(benchmarkPositions)
-    .innerJoin(workouts, eq(workouts.id, benchmarkPositions.workoutId))
-    .where(
-      sql`${workouts.id} not in (select workout_id from (${selectRecentBestResults([userId])}) as recent)`,
-    )
-    .orderBy(benchmarkPositions.position);
+  return listBenchmarks(
+    db,
+    sql`${workouts.id} not in (select workout_id from (${selectRecentBestResults([userId])}) as recent)`,
+  );
 }
 
 /** Recomputes and stores the user's percentiles and scores, so that they follow the community and the calendar. */

@@ -72,7 +72,8 @@ export function updateFoodEntry(
   { quickAdd, ...changes }: FoodEntryChanges,
 ): Promise<FoodEntryRow> {
   return db.transaction(async (tx) => {
-    const [entry] = await tx.select().from(foodEntries).where(matchOwnEntry(userId, entryId)).for("update");
+    await lockProfile(tx, userId);
+    const [entry] = await tx.select().from(foodEntries).where(matchOwnEntry(userId, entryId));
     if (!entry) {
       throw createNotFoundError("food entry", entryId);
     }
@@ -81,18 +82,21 @@ export function updateFoodEntry(
     }
     const snapshot = quickAdd && convertQuickAdd(quickAdd);
     const portion = computePortion((snapshot ?? entry).nutrition, changes.amount ?? entry.amount);
-    const rows = await tx
+    return tx
       .update(foodEntries)
       .set({ ...changes, ...snapshot, ...portion })
       .where(eq(foodEntries.id, entryId))
-      .returning();
-    return getOnlyRow(rows);
+      .returning()
+      .then(getOnlyRow);
   });
 }
 
-export async function deleteFoodEntry(db: Queryable, userId: string, entryId: string): Promise<void> {
-  const { rowCount } = await db.delete(foodEntries).where(matchOwnEntry(userId, entryId));
-  if (rowCount === 0) {
-    throw createNotFoundError("food entry", entryId);
-  }
+export function deleteFoodEntry(db: Queryable, userId: string, entryId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockProfile(tx, userId);
+    const { rowCount } = await tx.delete(foodEntries).where(matchOwnEntry(userId, entryId));
+    if (rowCount === 0) {
+      throw createNotFoundError("food entry", entryId);
+    }
+  });
 }

@@ -12,7 +12,7 @@ const PAGE_SIZE = 100;
 
 const sortKeySchema = z.tuple([cursorTimestampSchema, z.uuid()]);
 
-export function isVisibleTo(userId: string): SQL | undefined {
+function isVisibleTo(userId: string): SQL | undefined {
   return or(eq(workouts.visibility, "public"), eq(workouts.authorId, userId));
 }
 

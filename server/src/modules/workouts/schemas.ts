@@ -13,7 +13,7 @@ export const secondsSchema = z.int().min(1).max(MAX_SECONDS).meta({ id: "Seconds
 
 const rxValueSchema = z.object({ metric: z.string(), imperial: z.string() });
 
-export const prescriptionSchema = z
+const prescriptionSchema = z
   .object({
     scheme: z.string().meta({ example: "21-15-9" }),
     lines: z.array(
