@@ -4,7 +4,7 @@ import type { ModelledWorkout, ScoreModel } from "./scoreModel.ts";
 
 const TAIL_POPULARITY = 0.02;
 
-/** Round estimates for recreational athletes. Fran is popular enough to be served from `score_distribution`. */
+/** Round estimates for recreational users. Fran is popular enough to be served from `score_distribution`. */
 const MODELS_BY_NAME: Record<string, ScoreModel> = {
   Fran: { medians: [360, 280], spread: 0.38, popularity: 0.85 },
   Cindy: { medians: [15, 18], spread: 0.24, popularity: 0.5, repCount: 30 },

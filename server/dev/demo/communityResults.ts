@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { Queryable } from "../../src/db/connection.ts";
-import type { Athlete } from "./athletes.ts";
+import type { ModelledUser } from "./modelledUsers.ts";
 import type { Random } from "./random.ts";
 import { buildResult, type ModelledWorkout, modelScore, needsScaling, type NewResult } from "./scoreModel.ts";
 
@@ -11,8 +11,8 @@ const RETEST_PROBABILITY = 0.1;
 /** Scaling makes a workout easier by this many standard deviations. */
 const SCALING_ADVANTAGE = 1.3;
 
-function generateAttempts(random: Random, athlete: Athlete, model: ModelledWorkout): NewResult[] {
-  const rx = !needsScaling(athlete, model.workout);
+function generateAttempts(random: Random, user: ModelledUser, model: ModelledWorkout): NewResult[] {
+  const rx = !needsScaling(user, model.workout);
   const form = 0.35 * random.drawNormal() + (rx ? 0 : SCALING_ADVANTAGE);
   const daysAgo = random.drawInteger(0, HISTORY_DAY_COUNT);
   const attempts = [{ daysAgo, form }];
@@ -20,7 +20,7 @@ function generateAttempts(random: Random, athlete: Athlete, model: ModelledWorko
     attempts.push({ daysAgo: daysAgo + random.drawInteger(60, 200), form: form - 0.3 });
   }
   return attempts.map((attempt) =>
-    buildResult(athlete, model.workout, attempt.daysAgo, { ...modelScore(athlete, model, attempt.form), rx }),
+    buildResult(user, model.workout, attempt.daysAgo, { ...modelScore(user, model, attempt.form), rx }),
   );
 }
 
@@ -28,13 +28,13 @@ function generateAttempts(random: Random, athlete: Athlete, model: ModelledWorko
 export async function insertCommunityResults(
   tx: Queryable,
   random: Random,
-  athletes: Athlete[],
+  generatedUsers: ModelledUser[],
   models: ModelledWorkout[],
 ): Promise<void> {
-  const rows = athletes.flatMap((athlete) =>
+  const rows = generatedUsers.flatMap((user) =>
     models
       .filter((model) => random.drawBoolean(model.popularity))
-      .flatMap((model) => generateAttempts(random, athlete, model)),
+      .flatMap((model) => generateAttempts(random, user, model)),
   );
   await tx.execute(sql`
     insert into results (

@@ -1,6 +1,6 @@
 import type { WorkoutRow } from "../../src/db/schema/workouts.ts";
 import type { Domain } from "../../src/modules/fitness/schemas.ts";
-import type { Athlete } from "./athletes.ts";
+import type { ModelledUser } from "./modelledUsers.ts";
 import { createDemoId, type Random } from "./random.ts";
 import type { ModelledWorkout, ScoreModel } from "./scoreModel.ts";
 
@@ -124,12 +124,12 @@ function generateWorkout(random: Random, name: string, format: Format, authorId:
     medians: format.medians,
     spread: format.spread,
     repCount: format.repMultiplier * stations.reduce((sum, station) => sum + station.repCount, 0),
-    // Log-normal: a few workouts have hundreds of athletes, and many have too few for a percentile.
+    // Log-normal: a few workouts have hundreds of users, and many have too few for a percentile.
     popularity: Math.min(0.2, 0.015 * Math.exp(1.1 * random.drawNormal())),
   };
 }
 
-export function generateCommunityWorkouts(random: Random, authors: Athlete[]): ModelledWorkout[] {
+export function generateCommunityWorkouts(random: Random, authors: ModelledUser[]): ModelledWorkout[] {
   return NAME_PREFIXES.flatMap((prefix) =>
     FORMATS.map((format) =>
       generateWorkout(random, `${prefix} ${format.nameSuffix}`, format, random.drawItem(authors).id),

@@ -11,7 +11,7 @@ import { workouts } from "../../src/db/schema/workouts.ts";
 import { runAllTasks } from "../../src/maintenance/tasks.ts";
 import { rebuildRankings } from "../../src/modules/results/rebuild.ts";
 import { devConfig } from "../config.ts";
-import { generateAthletes } from "./athletes.ts";
+import { generateUsers } from "./modelledUsers.ts";
 import { modelBenchmarks } from "./benchmarkModels.ts";
 import { insertCommunityResults } from "./communityResults.ts";
 import { generateCommunityWorkouts } from "./communityWorkouts.ts";
@@ -21,7 +21,7 @@ import { createRandom } from "./random.ts";
 import { insertSquads } from "./squads.ts";
 import { DEMO_ABILITIES, generateTrainingYear } from "./trainingYear.ts";
 
-/** No identity provider has this address, so no one can sign in as a generated athlete. */
+/** No identity provider has this address, so no one can sign in as a generated user. */
 const GENERATED_ISSUER = "https://generated.invalid";
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
@@ -53,29 +53,34 @@ async function insertDemoRows(tx: Queryable): Promise<void> {
     .from(workouts)
     .where(eq(workouts.isBenchmark, true))
     .orderBy(workouts.id);
-  const athletes = generateAthletes(createRandom(1));
-  const communityModels = generateCommunityWorkouts(createRandom(2), athletes);
+  const generatedUsers = generateUsers(createRandom(1));
+  const communityModels = generateCommunityWorkouts(createRandom(2), generatedUsers);
   const models = [...modelBenchmarks(benchmarks), ...communityModels];
 
   await insertRows(
     tx,
     users,
-    athletes.map(({ id }) => ({ id, issuer: GENERATED_ISSUER, subject: id })),
+    generatedUsers.map(({ id }) => ({ id, issuer: GENERATED_ISSUER, subject: id })),
   );
-  await insertRows(tx, profiles, athletes);
+  await insertRows(tx, profiles, generatedUsers);
   await insertRows(
     tx,
     workouts,
     communityModels.map((model) => model.workout),
   );
-  await insertCommunityResults(tx, createRandom(3), athletes, models);
+  await insertCommunityResults(tx, createRandom(3), generatedUsers, models);
   const demoResults = generateTrainingYear(
     createRandom(4),
     { ...demoProfile, abilities: DEMO_ABILITIES },
     models,
   );
   await insertRows(tx, results, demoResults);
-  await insertSquads(tx, createRandom(5), { demoUserId: demoProfile.id, demoResults, athletes, models });
+  await insertSquads(tx, createRandom(5), {
+    demoUserId: demoProfile.id,
+    demoResults,
+    generatedUsers,
+    models,
+  });
   await insertRows(tx, bodyMeasures, generateMeasures(createRandom(6), demoProfile.id));
   await insertRows(tx, foodEntries, await generateMeals(tx, createRandom(7), demoProfile.id));
 }

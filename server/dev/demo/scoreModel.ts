@@ -2,7 +2,7 @@ import type { results } from "../../src/db/schema/results.ts";
 import type { WorkoutRow } from "../../src/db/schema/workouts.ts";
 import type { ResultChanges } from "../../src/modules/results/schemas.ts";
 import { computeScore } from "../../src/modules/results/score.ts";
-import type { Athlete } from "./athletes.ts";
+import type { ModelledUser } from "./modelledUsers.ts";
 import { createDemoId, getDateDaysAgo } from "./random.ts";
 
 export const KG_PER_POUND = 0.45359237;
@@ -17,7 +17,7 @@ export interface ScoreModel {
   medians: [female: number, male: number];
   /** The standard deviation as a share of the median. */
   spread: number;
-  /** The share of all athletes who have logged the workout. */
+  /** The share of all users who have logged the workout. */
   popularity: number;
   /** The reps in one round, or in the whole of a workout with a time cap. */
   repCount?: number;
@@ -27,32 +27,32 @@ export interface ModelledWorkout extends ScoreModel {
   workout: WorkoutRow;
 }
 
-/** Rounds to what the athlete's plates allow. */
-export function roundLoad(loadKg: number, units: Athlete["units"]): number {
+/** Rounds to what the user's plates allow. */
+export function roundLoad(loadKg: number, units: ModelledUser["units"]): number {
   const incrementKg = units === "imperial" ? 5 * KG_PER_POUND : 2.5;
   return Math.max(1, Math.round(loadKg / incrementKg)) * incrementKg;
 }
 
-function getAbility({ abilities }: Athlete, { domains }: WorkoutRow): number {
+function getAbility({ abilities }: ModelledUser, { domains }: WorkoutRow): number {
   return domains.reduce((sum, domain) => sum + abilities[domain] / domains.length, 0);
 }
 
-/** Athletes far below the average scale a workout that has prescribed loads or skills. */
-export function needsScaling(athlete: Athlete, workout: WorkoutRow): boolean {
-  return workout.movements.length > 1 && getAbility(athlete, workout) < -1.4;
+/** Users far below the average scale a workout that has prescribed loads or skills. */
+export function needsScaling(user: ModelledUser, workout: WorkoutRow): boolean {
+  return workout.movements.length > 1 && getAbility(user, workout) < -1.4;
 }
 
-/** Returns the athlete's score on a day when they are `form` standard deviations above their ability. */
-export function modelScore(athlete: Athlete, model: ModelledWorkout, form: number): ResultChanges {
+/** Returns the user's score on a day when they are `form` standard deviations above their ability. */
+export function modelScore(user: ModelledUser, model: ModelledWorkout, form: number): ResultChanges {
   const {
     workout,
     medians,
     spread,
     repCount = workout.timeCapS === null ? DEFAULT_ROUND_REP_COUNT : DEFAULT_TOTAL_REP_COUNT,
   } = model;
-  const median = medians[athlete.sex === "female" ? 0 : 1];
+  const median = medians[user.sex === "female" ? 0 : 1];
   // The limit keeps the best generated scores within human reach.
-  const performance = 3.5 * Math.tanh((1.1 * getAbility(athlete, workout) + form) / 3.5);
+  const performance = 3.5 * Math.tanh((1.1 * getAbility(user, workout) + form) / 3.5);
   const amount = median * Math.max(0.05, 1 + spread * performance);
   switch (workout.scoring) {
     case "time": {
@@ -66,21 +66,21 @@ export function modelScore(athlete: Athlete, model: ModelledWorkout, form: numbe
     case "reps":
       return { reps: Math.round(amount) };
     case "load":
-      return { loadKg: roundLoad(amount, athlete.units) };
+      return { loadKg: roundLoad(amount, user.units) };
     case "pass_fail":
       return { passed: amount >= 1 };
   }
 }
 
 export function buildResult(
-  athlete: Athlete,
+  user: ModelledUser,
   workout: WorkoutRow,
   daysAgo: number,
   fields: ResultChanges,
 ): NewResult {
   return {
-    id: createDemoId(`${athlete.id} ${workout.id} ${daysAgo}`),
-    userId: athlete.id,
+    id: createDemoId(`${user.id} ${workout.id} ${daysAgo}`),
+    userId: user.id,
     workoutId: workout.id,
     performedOn: getDateDaysAgo(daysAgo),
     rx: true,

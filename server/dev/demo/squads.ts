@@ -3,7 +3,7 @@ import type { Queryable } from "../../src/db/connection.ts";
 import { results } from "../../src/db/schema/results.ts";
 import { squadMembers, squads } from "../../src/db/schema/squads.ts";
 import { generateInviteCode } from "../../src/modules/squads/inviteCodes.ts";
-import type { Athlete } from "./athletes.ts";
+import type { ModelledUser } from "./modelledUsers.ts";
 import { createDemoId, type Random } from "./random.ts";
 import { buildResult, type ModelledWorkout, modelScore, needsScaling, type NewResult } from "./scoreModel.ts";
 
@@ -14,8 +14,8 @@ const SQUAD_AGE_DAYS = 300;
 interface SquadPlan {
   name: string;
   isOwnedByDemo: boolean;
-  /** The generated athletes, without the demo user. */
-  athleteCount: number;
+  /** The generated users, without the demo user. */
+  generatedUserCount: number;
   /** The probability that a member also did a workout of the demo user. */
   attendance: number;
   /** How many days before the demo user a member may have done that workout. */
@@ -23,21 +23,21 @@ interface SquadPlan {
 }
 
 const SQUAD_PLANS: SquadPlan[] = [
-  { name: "6 AM crew", isOwnedByDemo: true, athleteCount: 11, attendance: 0.4, maxDayOffset: 0 },
-  { name: "Garage gym club", isOwnedByDemo: false, athleteCount: 6, attendance: 0.5, maxDayOffset: 3 },
+  { name: "6 AM crew", isOwnedByDemo: true, generatedUserCount: 11, attendance: 0.4, maxDayOffset: 0 },
+  { name: "Garage gym club", isOwnedByDemo: false, generatedUserCount: 6, attendance: 0.5, maxDayOffset: 3 },
 ];
 
 interface DemoData {
   demoUserId: string;
   demoResults: NewResult[];
-  athletes: Athlete[];
+  generatedUsers: ModelledUser[];
   models: ModelledWorkout[];
 }
 
 /** The member repeats some of the demo user's recent workouts, so that the squad's leaderboards have several rows. */
 function generateMemberResults(
   random: Random,
-  athlete: Athlete,
+  user: ModelledUser,
   plan: SquadPlan,
   { demoResults, models }: DemoData,
 ): NewResult[] {
@@ -50,27 +50,27 @@ function generateMemberResults(
     if (!model || daysAgo > ACTIVE_DAY_COUNT || !random.drawBoolean(plan.attendance)) {
       return [];
     }
-    const score = modelScore(athlete, model, 0.3 * random.drawNormal());
+    const score = modelScore(user, model, 0.3 * random.drawNormal());
     return {
-      ...buildResult(athlete, model.workout, daysAgo, {
+      ...buildResult(user, model.workout, daysAgo, {
         ...score,
-        rx: !needsScaling(athlete, model.workout),
+        rx: !needsScaling(user, model.workout),
       }),
-      // The athlete may already have a community result on this workout and date.
-      id: createDemoId(`${athlete.id} ${demoResult.id}`),
+      // The user may already have a community result on this workout and date.
+      id: createDemoId(`${user.id} ${demoResult.id}`),
       createdAt: subMinutes(subDays(now, daysAgo), random.drawInteger(1, 120)),
     };
   });
 }
 
 export async function insertSquads(tx: Queryable, random: Random, data: DemoData): Promise<void> {
-  const remainingAthletes = [...data.athletes];
+  const remainingUsers = [...data.generatedUsers];
   for (const plan of SQUAD_PLANS) {
-    const athletes = remainingAthletes.splice(0, plan.athleteCount);
+    const generatedUsers = remainingUsers.splice(0, plan.generatedUserCount);
     const squadId = createDemoId(plan.name);
-    const ownerId = plan.isOwnedByDemo ? data.demoUserId : random.drawItem(athletes).id;
+    const ownerId = plan.isOwnedByDemo ? data.demoUserId : random.drawItem(generatedUsers).id;
     const createdAt = subDays(new Date(), SQUAD_AGE_DAYS);
-    const members = [data.demoUserId, ...athletes.map((athlete) => athlete.id)].map((userId) => ({
+    const members = [data.demoUserId, ...generatedUsers.map((user) => user.id)].map((userId) => ({
       squadId,
       userId,
       joinedAt:
@@ -84,6 +84,6 @@ export async function insertSquads(tx: Queryable, random: Random, data: DemoData
     await tx.insert(squadMembers).values(members);
     await tx
       .insert(results)
-      .values(athletes.flatMap((athlete) => generateMemberResults(random, athlete, plan, data)));
+      .values(generatedUsers.flatMap((user) => generateMemberResults(random, user, plan, data)));
   }
 }

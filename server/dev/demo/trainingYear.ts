@@ -1,11 +1,11 @@
 import type { ResultChanges } from "../../src/modules/results/schemas.ts";
-import type { Abilities, Athlete } from "./athletes.ts";
+import type { Abilities, ModelledUser } from "./modelledUsers.ts";
 import type { Random } from "./random.ts";
 import { buildResult, type ModelledWorkout, modelScore, type NewResult, roundLoad } from "./scoreModel.ts";
 
 const DAY_COUNT = 365;
 
-/** How much lower the athlete's abilities were a year ago, in standard deviations. */
+/** How much lower the user's abilities were a year ago, in standard deviations. */
 const YEARLY_PROGRESS = 0.9;
 
 export const DEMO_ABILITIES: Abilities = {
@@ -100,21 +100,21 @@ function planSessions(random: Random, models: ModelledWorkout[]): Session[] {
 }
 
 /** Five sets that build up to `loadKg`. */
-function buildSets(athlete: Athlete, workoutName: string, loadKg: number): ResultChanges["sets"] {
+function buildSets(user: ModelledUser, workoutName: string, loadKg: number): ResultChanges["sets"] {
   const isFiveByFive = workoutName.endsWith("5×5");
   const repCounts = isFiveByFive ? [5, 5, 5, 5, 5] : [5, 3, 2, 1, 1];
   const increment = isFiveByFive ? 0.05 : 0.09;
   return repCounts.map((reps, index) => ({
     reps,
-    loadKg: roundLoad(loadKg * (1 - increment * (repCounts.length - 1 - index)), athlete.units),
+    loadKg: roundLoad(loadKg * (1 - increment * (repCounts.length - 1 - index)), user.units),
   }));
 }
 
-function generateFields(random: Random, athlete: Athlete, { model, daysAgo }: Session): ResultChanges {
+function generateFields(random: Random, user: ModelledUser, { model, daysAgo }: Session): ResultChanges {
   const form = 0.08 * random.drawNormal() - (YEARLY_PROGRESS * daysAgo) / DAY_COUNT;
-  const score = modelScore(athlete, model, form);
+  const score = modelScore(user, model, form);
   if (score.loadKg) {
-    return { sets: buildSets(athlete, model.workout.name, score.loadKg) };
+    return { sets: buildSets(user, model.workout.name, score.loadKg) };
   }
   return {
     ...score,
@@ -125,16 +125,16 @@ function generateFields(random: Random, athlete: Athlete, { model, daysAgo }: Se
 
 export function generateTrainingYear(
   random: Random,
-  athlete: Athlete,
+  user: ModelledUser,
   models: ModelledWorkout[],
 ): NewResult[] {
   const now = Date.now();
   return planSessions(random, models).map((session, index) => ({
     ...buildResult(
-      athlete,
+      user,
       session.model.workout,
       session.daysAgo,
-      session.fields ?? generateFields(random, athlete, session),
+      session.fields ?? generateFields(random, user, session),
     ),
     // The log orders a day's results by `createdAt`, which puts the fixed ones on top.
     createdAt: new Date(now - index * 1000),

@@ -1,7 +1,7 @@
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "./auth.ts";
 
-/** The account of each athlete of a community import. */
+/** The account of each row of a community import's athletes.csv. */
 export const importedUsers = pgTable(
   "imported_users",
   {

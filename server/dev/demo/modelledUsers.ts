@@ -3,7 +3,7 @@ import type { Domain } from "../../src/modules/fitness/schemas.ts";
 import { getCurrentYear } from "../../src/modules/profiles/schemas.ts";
 import { createDemoId, type Random } from "./random.ts";
 
-const ATHLETE_COUNT = 3000;
+const USER_COUNT = 3000;
 
 const NAME_ADJECTIVES =
   `Amber Bold Brave Brisk Calm Chalky Cobalt Copper Crimson Dawn Eager Fierce Flint Golden Granite
@@ -17,10 +17,10 @@ const NAME_NOUNS =
   Osprey Otter Owl Ox Panda Panther Puffin Puma Ram Raven Rhino Salmon Seal Stag Tiger Viper Walrus Wolf Wombat Yak
   Zebra`.split(/\s+/);
 
-/** For each domain, the distance from the average athlete of the same sex in standard deviations. */
+/** For each domain, the distance from the average user of the same sex in standard deviations. */
 export type Abilities = Record<Domain, number>;
 
-export interface Athlete extends Pick<ProfileRow, "id" | "displayName" | "sex" | "birthYear" | "units"> {
+export interface ModelledUser extends Pick<ProfileRow, "id" | "displayName" | "sex" | "birthYear" | "units"> {
   abilities: Abilities;
 }
 
@@ -44,9 +44,9 @@ function drawAbilities(random: Random, age: number): Abilities {
 }
 
 /** Display names such as "Swift Otter" are unique, and plainly belong to no person. */
-export function generateAthletes(random: Random): Athlete[] {
+export function generateUsers(random: Random): ModelledUser[] {
   const displayNames = new Set<string>();
-  while (displayNames.size < ATHLETE_COUNT) {
+  while (displayNames.size < USER_COUNT) {
     displayNames.add(`${random.drawItem(NAME_ADJECTIVES)} ${random.drawItem(NAME_NOUNS)}`);
   }
   return [...displayNames].map((displayName) => {
