@@ -2,9 +2,11 @@ import { sql } from "drizzle-orm";
 import { expect } from "vitest";
 import type { Database, Queryable } from "../src/db/connection.ts";
 
-async function waitForBlockedStatement(db: Database) {
+export async function waitForBlockedStatements(db: Database, statementCount: number) {
   const isBlocked = sql`datname = current_database() and wait_event_type = 'Lock'`;
-  await expect.poll(() => db.$count(sql`pg_stat_activity`, isBlocked), { timeout: 30_000 }).toBe(1);
+  await expect
+    .poll(() => db.$count(sql`pg_stat_activity`, isBlocked), { timeout: 30_000 })
+    .toBe(statementCount);
 }
 
 /**
@@ -20,7 +22,7 @@ export async function sendDuringTransaction<Response>(
   const { response } = await db.transaction(async (tx) => {
     await operation(tx);
     const pendingResponse = Promise.resolve(request);
-    await waitForBlockedStatement(db);
+    await waitForBlockedStatements(db, 1);
     await whileBlocked?.();
     return { response: pendingResponse };
   });

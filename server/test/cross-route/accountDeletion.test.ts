@@ -1,10 +1,11 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { beforeEach, describe, expect, test } from "vitest";
 import { importedUsers } from "../../src/db/schema/importedUsers.ts";
 import { domainScores } from "../../src/db/schema/rankings.ts";
 import { workouts } from "../../src/db/schema/workouts.ts";
 import { createResult as insertResult } from "../../src/modules/results/commands.ts";
 import { buildResultInput } from "../builders.ts";
+import { waitForBlockedStatements } from "../locks.ts";
 import { createResult, createSquad } from "../requests.ts";
 import { startTestIdentityProvider } from "../testIdentityProvider.ts";
 import { startTestServer, type TestUser } from "../testServer.ts";
@@ -26,13 +27,6 @@ beforeEach(async () => {
 
 async function deleteAccount(user: TestUser) {
   await user.api.delete("/me").expect(204);
-}
-
-async function waitForBlockedStatements(statementCount: number) {
-  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  await expect
-    .poll(async () => (await server.db.execute(query)).rowCount, { timeout: 8000 })
-    .toBe(statementCount);
 }
 
 describe("DELETE /me", () => {
@@ -123,7 +117,7 @@ describe("DELETE /me with concurrent requests", () => {
     const { deletion } = await server.db.transaction(async (tx) => {
       await insertResult(tx, member.userId, input);
       const pendingDeletion = deleteAccount(owner);
-      await waitForBlockedStatements(1);
+      await waitForBlockedStatements(server.db, 1);
       return { deletion: pendingDeletion };
     });
     await deletion;
@@ -143,9 +137,9 @@ describe("DELETE /me with concurrent requests", () => {
       // This lock pauses the deletion after it has started.
       await tx.select().from(workouts).where(eq(workouts.id, fixture.publicWorkout.id)).for("key share");
       const deletion = deleteAccount(owner);
-      await waitForBlockedStatements(1);
+      await waitForBlockedStatements(server.db, 1);
       const pendingResponses = Promise.all([sendRequest(owner.api, operation, input), deletion]);
-      await waitForBlockedStatements(2);
+      await waitForBlockedStatements(server.db, 2);
       return { responses: pendingResponses };
     });
 

@@ -23,16 +23,19 @@ function importProducts(names: string[]) {
 }
 
 describe("the starter library", () => {
-  test("leads with Oats for oat, and 50 g of them have 194.5 kcal", async () => {
-    const [food] = await searchFoods(user, "oat");
-
-    const entry = await createFoodEntry(user, { foodId: food?.id, amount: { quantity: 50, unit: "g" } });
-
-    expect(food).toMatchObject({
+  test("leads with Oats for oat", async () => {
+    expect((await searchFoods(user, "oat"))[0]).toMatchObject({
       name: "Oats",
       nutrition: { kcal: 389 },
       servings: [{ label: "1 cup", size: 156 }],
     });
+  });
+
+  test("gives 194.5 kcal for 50 g of the first match for oat", async () => {
+    const [food] = await searchFoods(user, "oat");
+
+    const entry = await createFoodEntry(user, { foodId: food?.id, amount: { quantity: 50, unit: "g" } });
+
     expect(entry.kcal).toBe(194.5);
   });
 

@@ -38,13 +38,19 @@ test("imports a fat with 902 kcal at the limit of 900", async () => {
   expect(await searchFoods(user, "schmaltz")).toMatchObject([{ nutrition: { kcal: 900 } }]);
 });
 
-test("updates a seeded food, and a later seed keeps the update", async () => {
-  const download = buildDownload(SEEDED_QUINOA_CODE, "Quinoa, uncooked", 333);
+test("updates a seeded food instead of adding another", async () => {
+  const download = buildDownload(SEEDED_QUINOA_CODE, "Quinoa, uncooked", 222);
 
   const report = await importFiles(server.db, "usda-sr-legacy", download);
+
+  expect(report.importedCounts).toEqual({ created: 0, updated: 1, unchanged: 0 });
+});
+
+test("keeps its update of a seeded food through a later seed", async () => {
+  await importFiles(server.db, "usda-sr-legacy", buildDownload(SEEDED_QUINOA_CODE, "Quinoa, uncooked", 333));
+
   await seedFoods(server.db);
 
-  expect(report.importedCounts.updated).toBe(1);
   expect(await searchFoods(user, "quinoa uncooked")).toMatchObject([{ nutrition: { kcal: 333 } }]);
 });
 
