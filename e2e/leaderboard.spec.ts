@@ -18,7 +18,7 @@ test("check 9: the women's world leaderboard ranks best results only and pins th
   await addResult(woman, fran.id, { timeS: FRAN_TIMES.fastestWoman + 1 });
   await addResult(user, fran.id, { timeS: FRAN_TIMES.currentUser });
   await openApp(page, user, `/leaderboard/${fran.id}`);
-  const rows = page.getByRole("listitem");
+  const rows = page.getByRole("group");
   await pressButton(page, "Sex: Women");
   await chooseOption(page, "Everyone");
   await expect(rows.first()).toHaveText(/^1.*Fastest man.*1:31$/);
@@ -65,11 +65,11 @@ test("check 10: percentiles of 60, 70 and 80 in three domains give fitness level
 test("scrolling loads further pages of a leaderboard", async ({ page }) => {
   const user = await createUser();
   await openApp(page, user, `/leaderboard/${(await getBenchmark(user, "Fran")).id}`);
-  await page.getByRole("listitem").first().hover();
+  await page.getByRole("group").first().hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    const rowTexts = await page.getByRole("listitem").allTextContents();
+    const rowTexts = await page.getByRole("group").allTextContents();
     expect(Math.max(...rowTexts.map((text) => parseInt(text, 10)))).toBeGreaterThan(120);
   }).toPass({ intervals: [200] });
 });

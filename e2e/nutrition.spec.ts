@@ -11,6 +11,7 @@ import {
   openApp,
   pressButton,
   test,
+  waitUntilStored,
 } from "./support/app";
 import { apiUrl } from "./support/environment";
 import {
@@ -21,7 +22,6 @@ import {
   getSummary,
   scanBarcode,
   searchFor,
-  waitUntilStored,
 } from "./support/nutrition";
 import { createUser, type TestUser } from "./support/users";
 
@@ -53,7 +53,7 @@ async function pickCalendarDate(page: Page, date: string) {
     await pressButton(page, "Previous month");
   }
   await calendar
-    .getByRole("button", { name: new RegExp(`^${formatDate(date, "weekdayMonthDay")}(,|$)`) })
+    .getByRole("radio", { name: new RegExp(`^${formatDate(date, "weekdayMonthDay")}(,|$)`) })
     .click();
 }
 
@@ -218,12 +218,15 @@ test("shows only the last selected day when responses arrive out of order", asyn
 
 test("a swipe on the week strip selects the same weekday of the week before", async ({ page }) => {
   const getDayButton = (daysAgo: number) =>
-    getButton(page, formatDate(addCalendarDays(getToday(), -daysAgo), "weekdayMonthDay"));
+    page.getByRole("radio", {
+      name: formatDate(addCalendarDays(getToday(), -daysAgo), "weekdayMonthDay"),
+      exact: true,
+    });
   await openDay(page);
 
   await getDayButton(6).dragTo(getDayButton(1), { steps: 10 });
 
-  await expect(getDayButton(7)).toHaveAttribute("aria-selected", "true");
+  await expect(getDayButton(7)).toBeChecked();
 });
 
 test("loads the next page of foods at the end of the results", async ({ page }) => {

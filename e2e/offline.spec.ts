@@ -8,6 +8,7 @@ import {
   openApp,
   pressButton,
   test,
+  waitUntilStored,
 } from "./support/app";
 import { addResult, addWorkout } from "./support/training";
 import { createUser } from "./support/users";
@@ -17,7 +18,7 @@ async function logResultOffline(page: Page) {
   const workout = await addWorkout(user, { name: "Heavy single", scoring: "load" });
   await addResult(user, workout.id, { loadKg: 102.0583 });
   await openApp(page, user);
-  await page.waitForFunction(() => Object.values(localStorage).join().includes("102.0583"));
+  await waitUntilStored(page, "102.0583");
   await goOffline(page);
   await pressButton(page, /Heavy single/);
   await pressButton(page, "Log result");

@@ -13,6 +13,7 @@ import {
   openTab,
   pressButton,
   test,
+  waitUntilStored,
 } from "./support/app";
 import { addMeasure, getChart, getStoredMeasures } from "./support/body";
 import { addResult, getBenchmark } from "./support/training";
@@ -141,11 +142,9 @@ test("Profile opens after a restart in airplane mode without an earlier visit", 
   await addMeasure(user, { weightKg: 61.25 });
   await addResult(user, (await getBenchmark(user, "Fran")).id, { timeS: 262 });
   await openApp(page, user);
-  await page.waitForFunction(() =>
-    ["61.25", '"records"', "missingDomainCount"].every((text) =>
-      Object.values(localStorage).join().includes(text),
-    ),
-  );
+  for (const text of ["61.25", '"records"', "missingDomainCount"]) {
+    await waitUntilStored(page, text);
+  }
   await goOffline(page);
 
   await page.reload();

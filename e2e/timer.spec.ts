@@ -9,6 +9,7 @@ import {
   openApp,
   pressButton,
   test,
+  waitUntilStored,
 } from "./support/app";
 import { createUser } from "./support/users";
 
@@ -17,7 +18,7 @@ const WORKOUT_TEXT = "3 RFT, TC 15\n30 cal row\n20 T2B\n10 hang power cleans 135
 test("a workout that is pasted, timed and logged offline syncs afterwards", async ({ page }) => {
   const user = await createUser();
   await openApp(page, user, "/workouts");
-  await page.waitForFunction(() => Object.values(localStorage).join().includes("T2B"));
+  await waitUntilStored(page, "T2B");
   await goOffline(page);
 
   await pressButton(page, "Create workout");

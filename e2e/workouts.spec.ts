@@ -8,6 +8,7 @@ import {
   openApp,
   pressButton,
   test,
+  waitUntilStored,
 } from "./support/app";
 import { addResult, getBenchmark } from "./support/training";
 import { createUser } from "./support/users";
@@ -38,7 +39,7 @@ test("a misspelled name finds the benchmark", async ({ page }) => {
 
 test("a benchmark that was never opened is found and logged after a restart offline", async ({ page }) => {
   await openApp(page, await createUser());
-  await page.waitForFunction(() => Object.values(localStorage).join().includes("Karen"));
+  await waitUntilStored(page, "Karen");
   await goOffline(page);
   await page.reload();
 

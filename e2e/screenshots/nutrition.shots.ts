@@ -10,6 +10,7 @@ import {
   openApp,
   pressButton,
   test,
+  waitUntilStored,
 } from "../support/app";
 import {
   addFoodEntry,
@@ -18,7 +19,6 @@ import {
   denyCamera,
   scanBarcode,
   searchFor,
-  waitUntilStored,
 } from "../support/nutrition";
 import { captureScreen } from "../support/screenshot";
 import { createUser, signInThroughApi } from "../support/users";
@@ -49,7 +49,7 @@ test("day, calendar and entry", async ({ page }) => {
 
   await pressButton(page, "Undo");
   await page
-    .getByRole("button", { name: /food logged/ })
+    .getByRole("radio", { name: /food logged/ })
     .first()
     .click();
   await expect(getButton(page, "Yesterday, open calendar")).toBeVisible();
@@ -62,7 +62,7 @@ test("a year of meals", async ({ page }) => {
   await expect(
     page
       .getByRole("dialog")
-      .getByRole("button", { name: /food logged/ })
+      .getByRole("radio", { name: /food logged/ })
       .first(),
   ).toBeVisible();
   await captureScreen(page, "nutrition-calendar");
@@ -70,7 +70,7 @@ test("a year of meals", async ({ page }) => {
   await pressButton(page, "Previous month");
   await page
     .getByRole("dialog")
-    .getByRole("button", { name: /food logged/ })
+    .getByRole("radio", { name: /food logged/ })
     .last()
     .click();
   await expect(getText(page, /^[\d,.]+ kcal$/).first()).toBeVisible();

@@ -78,3 +78,11 @@ export async function holdRequests(page: Page, pathPattern: string) {
   await page.route(`${apiUrl}${pathPattern}`, (route) => failure.then(() => route.fulfill({ status: 503 })));
   return failRequests;
 }
+
+/** Waits until the device has stored `text`, so that it survives a restart. */
+export async function waitUntilStored(page: Page, text: string) {
+  await page.waitForFunction(
+    (expectedText) => Object.values(localStorage).join().includes(expectedText),
+    text,
+  );
+}

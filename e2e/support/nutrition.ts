@@ -52,11 +52,3 @@ export async function searchFor(page: Page, text: string) {
 export function getSummary(page: Page, label: string | RegExp) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });
 }
-
-/** Waits until the device has stored `text`, so that it survives a restart. */
-export async function waitUntilStored(page: Page, text: string) {
-  await page.waitForFunction(
-    (expectedText) => Object.values(localStorage).join().includes(expectedText),
-    text,
-  );
-}

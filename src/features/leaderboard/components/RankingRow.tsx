@@ -44,7 +44,7 @@ export function RankingRow({ row, workout, today, isCurrentUser }: RankingRowPro
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
   return (
-    <View role="listitem" style={isCurrentUser && styles.currentUser}>
+    <View role="group" style={isCurrentUser && styles.currentUser}>
       <ListRow
         title={isCurrentUser ? t("common.you") : row.displayName}
         subtitle={describeRow(row, today)}

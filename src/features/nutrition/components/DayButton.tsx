@@ -29,7 +29,8 @@ export function DayButton({ date, isSelected, isLogged, hasWeekday, onPress }: D
   return (
     <Touchable
       aria-label={isLogged ? t("nutrition.loggedDay", { day }) : day}
-      aria-selected={isSelected}
+      role="radio"
+      aria-checked={isSelected}
       disabled={date > today}
       onPress={onPress}
       style={[styles.button, date === today && styles.today, isSelected && styles.selected]}

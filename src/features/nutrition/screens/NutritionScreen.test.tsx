@@ -39,7 +39,7 @@ describe("the day", () => {
     storeEntry(OATS, { eatenOn: getYesterday() });
     await renderApp({ url });
 
-    await pressButton(`${formatDate(getYesterday(), "weekdayMonthDay")}, food logged`);
+    await chooseOption(`${formatDate(getYesterday(), "weekdayMonthDay")}, food logged`);
 
     expect(await screen.findByLabelText("Calories: 194.5 kcal")).toBeVisible();
   });
@@ -51,7 +51,7 @@ describe("the day", () => {
 
     await pressButton("Today, open calendar");
     await pressButton("Previous month");
-    await pressButton(`${formatDate(eatenOn, "weekdayMonthDay")}, food logged`);
+    await chooseOption(`${formatDate(eatenOn, "weekdayMonthDay")}, food logged`);
 
     expect(await screen.findByLabelText("Calories: 194.5 kcal")).toBeVisible();
   });
