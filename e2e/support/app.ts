@@ -2,14 +2,21 @@ import { test as base, expect, type Page } from "@playwright/test";
 import { apiUrl, previewUrl } from "./environment";
 import type { TestUser } from "./users";
 
-/** Playwright's `test`, with every confirmation accepted, and failing on an uncaught error in the page. */
+/** Playwright's `test`, with every confirmation accepted, and failing on an uncaught error or a console warning. */
 export const test = base.extend({
   page: async ({ page }, runTest) => {
-    const pageErrors: Error[] = [];
-    page.on("pageerror", (error) => pageErrors.push(error));
+    const problems: string[] = [];
+    page.on("pageerror", (error) => problems.push(error.message));
+    page.on("console", (message) => {
+      // Chromium logs each failed request, and tests cause those on purpose.
+      const isFailedRequest = message.text().startsWith("Failed to load resource");
+      if (["warning", "error"].includes(message.type()) && !isFailedRequest) {
+        problems.push(message.text());
+      }
+    });
     page.on("dialog", (dialog) => void dialog.accept());
     await runTest(page);
-    expect(pageErrors).toEqual([]);
+    expect(problems).toEqual([]);
   },
 });
 

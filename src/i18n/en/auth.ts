@@ -1,6 +1,6 @@
 export const auth = {
   appName: "REPMARK",
-  tagline: "Log the workout. Fuel the next one.\nSee where you stand.",
+  tagline: "Log the workout.\nFuel the next one.\nSee where you stand.",
   highlights: {
     log: "Every score and record, even offline",
     nutrition: "Macros by search or scan",

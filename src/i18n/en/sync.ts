@@ -20,5 +20,6 @@ export const sync = {
   discardMessage: "It exists only on this phone, and will be gone for good.",
   futureDate: "Its date is in the future. Check this phone's clock, or edit the date.",
   keep: "Keep it",
+  resultOrphaned: "The workout or this result was deleted. A private copy keeps your score.",
   saveToPrivateCopy: "Save to a private copy",
 };

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
 import { Column } from "./Stack";
 import { Text } from "./Text";
 
@@ -9,6 +10,12 @@ export function FieldError({
   message: string | undefined;
   isCentered?: boolean;
 }): ReactNode {
+  // Screen readers on a phone do not read an alert when it appears.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
   return message ? (
     <Text role="alert" variant="captionStrong" color="danger" isCentered={isCentered}>
       {message}

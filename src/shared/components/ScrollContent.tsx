@@ -8,6 +8,7 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         { paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.lg },

@@ -66,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
+    minWidth: size.touchTarget,
     minHeight: size.tile,
     justifyContent: "center",
     paddingHorizontal: spacing.xs,

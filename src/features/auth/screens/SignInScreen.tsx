@@ -28,7 +28,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <LogoMark size={80} />
         <Column gap="xs">
           <Text role="heading" variant="scoreLarge" style={styles.appName}>

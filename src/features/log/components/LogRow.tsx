@@ -4,6 +4,7 @@ import { useProfile } from "@/services/api/account";
 import type { Result } from "@/services/api/generated";
 import type { SyncedRow } from "@/services/sync/rows";
 import { ListRow } from "@/shared/components/ListRow";
+import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { SyncMark } from "@/shared/sync/SyncMark";
 import { describeResult } from "@/shared/training/describeResult";
 import { PrTag } from "@/shared/training/PrTag";
@@ -12,13 +13,14 @@ import { WorkoutIcon } from "@/shared/training/WorkoutIcon";
 
 export function LogRow({ result }: { result: SyncedRow<Result> }): ReactElement {
   const router = useRouter();
+  const isNarrow = useIsNarrowScreen();
   const { sex } = useProfile();
   return (
     <ListRow
       title={result.workout.name}
       tag={result.isPr && <PrTag />}
       subtitle={result.syncStatus ? <SyncMark status={result.syncStatus} /> : describeResult(result, sex)}
-      leading={<WorkoutIcon scoring={result.workout.scoring} />}
+      leading={!isNarrow && <WorkoutIcon scoring={result.workout.scoring} />}
       trailing={<ScoreFigure score={result} workout={result.workout} />}
       onPress={() => router.push(`/workout/${result.workoutId}`)}
     />

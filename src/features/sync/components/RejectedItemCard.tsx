@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useProfile } from "@/services/api/account";
 import type { Result } from "@/services/api/generated";
 import { useDeviceServices } from "@/services/device/DeviceServices";
@@ -28,7 +29,8 @@ export function RejectedItemCard({
   const profile = useProfile();
   const { requestConfirmation } = useDeviceServices();
   const { icon, title, subtitle, editHref } = describeItem(item, profile.units);
-  const reason = describeRejection(rejection);
+  const orphanedResult = isItemOf("result", item) && rejection.code === "not_found" ? item.row : undefined;
+  const reason = orphanedResult ? t("sync.resultOrphaned") : describeRejection(rejection);
   const isDelete = item.action === "delete";
 
   async function saveToPrivateCopy(result: Result): Promise<void> {
@@ -64,29 +66,34 @@ export function RejectedItemCard({
       <Text variant="captionStrong" color="danger">
         {isDelete ? t("sync.deleteRejected", { reason }) : reason}
       </Text>
-      <Row gap="sm" isWrapping>
-        {isItemOf("result", item) && rejection.code === "not_found" ? (
+      <Column gap="sm">
+        {orphanedResult ? (
           <Button
-            isCompact
             label={t("sync.saveToPrivateCopy")}
-            onPress={() => void saveToPrivateCopy(item.row)}
+            onPress={() => void saveToPrivateCopy(orphanedResult)}
           />
         ) : (
-          !isDelete && <Button isCompact label={t("common.edit")} onPress={() => router.push(editHref)} />
+          !isDelete && <Button label={t("common.edit")} onPress={() => router.push(editHref)} />
         )}
-        <Button
-          isCompact
-          variant="secondary"
-          label={t("common.retry")}
-          onPress={() => void queue.retryRow(item.row.id)}
-        />
-        <Button
-          isCompact
-          variant={isDelete ? "primary" : "destructive"}
-          label={t(isDelete ? "sync.keep" : "common.discard")}
-          onPress={() => void discardItem()}
-        />
-      </Row>
+        <Row gap="sm">
+          <Button
+            variant="secondary"
+            label={t("common.retry")}
+            onPress={() => void queue.retryRow(item.row.id)}
+            style={styles.button}
+          />
+          <Button
+            variant={isDelete ? "primary" : "destructive"}
+            label={t(isDelete ? "sync.keep" : "common.discard")}
+            onPress={() => void discardItem()}
+            style={styles.button}
+          />
+        </Row>
+      </Column>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -52,6 +52,7 @@ export function RunningTimer({ workout, workoutText, run }: RunningTimerProps): 
       <Column isFlexible gap="md" style={styles.content}>
         <TimerClock run={run} status={status} />
         <ScrollView
+          tabIndex={0}
           alwaysBounceVertical={false}
           persistentScrollbar
           contentContainerStyle={styles.workoutText}
