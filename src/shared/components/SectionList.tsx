@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useNavigation } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -51,11 +52,18 @@ function flattenSections<Item>(sections: Section<Item>[], getItemKey: (item: Ite
 export function SectionList<Item>(props: SectionListProps<Item>): ReactElement {
   const { query, sections, getItemKey, renderItem, header, emptyState, bottomPadding, onRefresh } = props;
   const styles = useStyles();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const cells = flattenSections(sections, getItemKey);
 
   function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+    // A screen below the current one can have no height, which would make it load every page.
+    if (
+      navigation.isFocused() &&
+      query.hasNextPage &&
+      !query.isFetchingNextPage &&
+      !query.isFetchNextPageError
+    ) {
       void query.fetchNextPage?.();
     }
   }
