@@ -1,7 +1,7 @@
 import { buildResult, buildWorkout, SAMPLE_USER_ID } from "@test/builders";
 import { mockApi } from "@test/mockApi";
 import { startUserData } from "@test/userData";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import type { Result, Workout } from "@/services/api/generated";
 import { getRejectedItems } from "./queueItem";
 import type { UserData } from "./userData";
