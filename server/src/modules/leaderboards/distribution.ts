@@ -5,7 +5,7 @@ import { bestResults, scoreDistribution } from "../../db/schema/rankings.ts";
 import { decodeSortKey } from "../results/sortKey.ts";
 import { createBuckets, type ScoreCount, sumUserCounts } from "./buckets.ts";
 import { isOnLeaderboard, type LeaderboardSelection } from "./filter.ts";
-import { findEntry } from "./queries.ts";
+import { findPosition } from "./queries.ts";
 import type { Distribution } from "./schemas.ts";
 
 function countScoresLive(db: Queryable, selection: LeaderboardSelection): Promise<ScoreCount[]> {
@@ -49,20 +49,20 @@ export async function getDistribution(
 ): Promise<Distribution> {
   const { scoring } = selection.workout;
   const counts = await countScores(db, selection);
-  const entry = await findEntry(db, userId, isOnLeaderboard(selection));
-  if (!entry) {
+  const [ownSortKey] = (await findPosition(db, userId, selection)) ?? [];
+  if (ownSortKey === undefined) {
     return { buckets: createBuckets(scoring, counts), currentUserBucketIndex: null, beatenPercent: null };
   }
   // The view can be older than the caller's result.
-  if (!counts.some(({ sortKey }) => sortKey === entry.sortKey)) {
-    counts.push({ sortKey: entry.sortKey, userCount: 1 });
+  if (!counts.some(({ sortKey }) => sortKey === ownSortKey)) {
+    counts.push({ sortKey: ownSortKey, userCount: 1 });
   }
   const buckets = createBuckets(scoring, counts);
   const otherUserCount = sumUserCounts(counts) - 1;
-  const beatenCount = sumUserCounts(counts.filter(({ sortKey }) => sortKey > entry.sortKey));
+  const beatenCount = sumUserCounts(counts.filter(({ sortKey }) => sortKey > ownSortKey));
   return {
     buckets,
-    currentUserBucketIndex: buckets.findIndex((bucket) => bucket.sortKeys.includes(entry.sortKey)),
+    currentUserBucketIndex: buckets.findIndex((bucket) => bucket.sortKeys.includes(ownSortKey)),
     beatenPercent: otherUserCount === 0 ? null : Math.round((10_000 * beatenCount) / otherUserCount) / 100,
   };
 }

@@ -1,6 +1,7 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Queryable } from "../../db/connection.ts";
+import { definePreparedQuery } from "../../db/preparedStatements.ts";
 import { getOnlyRow } from "../../db/rows.ts";
 import { profiles } from "../../db/schema/profiles.ts";
 import { bestResults } from "../../db/schema/rankings.ts";
@@ -31,28 +32,49 @@ function getPosition(entry: Entry): Position {
   return [entry.sortKey, entry.performedOn, entry.userId];
 }
 
-function listEntries(db: Queryable, condition: SQL | undefined, limit?: number): Promise<Entry[]> {
-  const { userId, timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey } = results;
-  const { displayName } = profiles;
-  const query = db
-    .select({ userId, displayName, timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey })
+const { timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey } = results;
+const ENTRY_COLUMNS = {
+  ...{ userId: results.userId, displayName: profiles.displayName },
+  ...{ timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey },
+};
+
+function listEntries(db: Queryable, condition: SQL | undefined): Promise<Entry[]> {
+  return db
+    .select(ENTRY_COLUMNS)
     .from(bestResults)
     .innerJoin(results, eq(results.id, bestResults.resultId))
     .innerJoin(profiles, eq(profiles.id, bestResults.userId))
     .where(condition)
-    .orderBy(...LEADERBOARD_ORDER);
-  return limit === undefined ? query : query.limit(limit);
+    .orderBy(...LEADERBOARD_ORDER)
+    .limit(PAGE_SIZE + 1);
 }
 
-/** Returns the user's best result if it matches `condition`, which names the workout. */
-export async function findEntry(
+const getEntryQuery = definePreparedQuery((db) =>
+  db
+    .select(ENTRY_COLUMNS)
+    .from(bestResults)
+    .innerJoin(results, eq(results.id, bestResults.resultId))
+    .innerJoin(profiles, eq(profiles.id, bestResults.userId))
+    .where(
+      and(
+        eq(bestResults.workoutId, sql.placeholder("workoutId")),
+        eq(bestResults.userId, sql.placeholder("userId")),
+      ),
+    )
+    .prepare("find_leaderboard_entry"),
+);
+
+/** Returns the position of the user's best result if it is on the leaderboard under its filter. */
+export async function findPosition(
   db: Queryable,
   userId: string,
-  condition: SQL | undefined,
-): Promise<Entry | undefined> {
-  // With a limit, the planner can walk the leaderboard index up to the user instead of reading the primary key.
-  const [entry] = await listEntries(db, and(condition, eq(bestResults.userId, userId)));
-  return entry;
+  selection: LeaderboardSelection,
+): Promise<Position | undefined> {
+  const [row] = await db
+    .select({ sortKey: bestResults.sortKey, performedOn: bestResults.performedOn })
+    .from(bestResults)
+    .where(and(isOnLeaderboard(selection), eq(bestResults.userId, userId)));
+  return row && [row.sortKey, row.performedOn, userId];
 }
 
 async function getRankAndCount(
@@ -60,8 +82,7 @@ async function getRankAndCount(
   userId: string,
   selection: LeaderboardSelection,
 ): Promise<RankAndCount> {
-  const entry = await findEntry(db, userId, isOnLeaderboard(selection));
-  return countLeaderboard(db, selection, entry && getPosition(entry));
+  return countLeaderboard(db, selection, await findPosition(db, userId, selection));
 }
 
 export function getLeaderboard(
@@ -73,9 +94,9 @@ export function getLeaderboard(
   const [lastPosition, lastRank = 0, firstPageTotals] = decodeCursor(cursorSchema, cursor) ?? [];
   return db.transaction(async (tx) => {
     const totals = firstPageTotals ?? (await getRankAndCount(tx, userId, selection));
-    const ownEntry = await findEntry(tx, userId, eq(bestResults.workoutId, selection.workout.id));
+    const [ownEntry] = await getEntryQuery(tx).execute({ workoutId: selection.workout.id, userId });
     const isAfterCursor = lastPosition && sql`${LEADERBOARD_ORDER} > ${lastPosition}`;
-    const entries = await listEntries(tx, and(isOnLeaderboard(selection), isAfterCursor), PAGE_SIZE + 1);
+    const entries = await listEntries(tx, and(isOnLeaderboard(selection), isAfterCursor));
     const rows = entries.map((entry, index) => ({ ...entry, rank: lastRank + index + 1 }));
     return {
       ...createPage(rows, PAGE_SIZE, (row) => [getPosition(row), row.rank, totals]),

@@ -1,7 +1,8 @@
-import { and, desc, eq, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, ne, or, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { LockStrength } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import type { Queryable } from "../../db/connection.ts";
+import { definePreparedQuery } from "../../db/preparedStatements.ts";
 import { results } from "../../db/schema/results.ts";
 import { type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
 import { createNotFoundError } from "../../http/errors.ts";
@@ -12,22 +13,38 @@ const PAGE_SIZE = 100;
 
 const sortKeySchema = z.tuple([cursorTimestampSchema, z.uuid()]);
 
-function isVisibleTo(userId: string): SQL | undefined {
+function isVisibleTo(userId: Placeholder): SQL | undefined {
   return or(eq(workouts.visibility, "public"), eq(workouts.authorId, userId));
 }
+
+function defineVisibleWorkoutQuery(
+  lockStrength?: LockStrength,
+): (db: Queryable) => { execute: (values: { workoutId: string; userId: string }) => Promise<WorkoutRow[]> } {
+  return definePreparedQuery((db) => {
+    const query = db
+      .select()
+      .from(workouts)
+      .where(and(eq(workouts.id, sql.placeholder("workoutId")), isVisibleTo(sql.placeholder("userId"))));
+    return (lockStrength ? query.for(lockStrength) : query).prepare(
+      `find_visible_workout ${lockStrength ?? ""}`,
+    );
+  });
+}
+
+const VISIBLE_WORKOUT_QUERIES = {
+  none: defineVisibleWorkoutQuery(),
+  "key share": defineVisibleWorkoutQuery("key share"),
+  update: defineVisibleWorkoutQuery("update"),
+};
 
 /** Throws `not_found` for an unknown workout and for another user's private one. */
 export async function getVisibleWorkout(
   db: Queryable,
   userId: string,
   workoutId: string,
-  lockStrength?: LockStrength,
+  lockStrength: keyof typeof VISIBLE_WORKOUT_QUERIES = "none",
 ): Promise<WorkoutRow> {
-  const query = db
-    .select()
-    .from(workouts)
-    .where(and(eq(workouts.id, workoutId), isVisibleTo(userId)));
-  const [workout] = await (lockStrength ? query.for(lockStrength) : query);
+  const [workout] = await VISIBLE_WORKOUT_QUERIES[lockStrength](db).execute({ workoutId, userId });
   if (!workout) {
     throw createNotFoundError("workout", workoutId);
   }
