@@ -27,7 +27,7 @@ function formatCell(value: Row[string]): string {
   return `"${value.includes('"') ? value.replaceAll('"', '""') : value}"`;
 }
 
-export function* formatCsv(rows: Row[]): Generator<string> {
+function* formatCsv(rows: Row[]): Generator<string> {
   let buffer = "";
   for (const row of rows) {
     buffer += `${Object.values(row).map(formatCell).join(",")}\n`;

@@ -46,7 +46,7 @@ export function isPrivate(workoutIndex: number): boolean {
   return workoutIndex % 23 === 22;
 }
 
-export function getAuthorIndex(sizes: Sizes, workoutIndex: number): number {
+function getAuthorIndex(sizes: Sizes, workoutIndex: number): number {
   return workoutIndex % sizes.userCount;
 }
 

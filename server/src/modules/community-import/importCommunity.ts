@@ -23,13 +23,13 @@ export interface RejectedRow {
   reason: string;
 }
 
-export interface ImportListener {
+interface ImportListener {
   reportProgress: (message: string) => void;
   /** Called in the order of the files and their lines. */
   reportRejectedRows: (rows: RejectedRow[]) => Promise<void>;
 }
 
-export interface FileSummary {
+interface FileSummary {
   fileName: string;
   createdCount: number;
   unchangedCount: number;

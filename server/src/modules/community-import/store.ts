@@ -10,7 +10,7 @@ import {
 } from "./rows.ts";
 
 /** The rows that are neither created nor rejected were already stored with the same values. */
-export interface BatchOutcome {
+interface BatchOutcome {
   createdCount: number;
   rejections: Rejection[];
 }

@@ -52,7 +52,7 @@ async function* listUserIdBatches(db: Database): AsyncGenerator<string[]> {
 }
 
 /** Calls `update` for all users, in one transaction for each batch, with the batch's profile locks. */
-export async function updateAllUsers(
+async function updateAllUsers(
   db: Database,
   update: (tx: Queryable, userIds: string[]) => Promise<void>,
   reportPercent: (percent: number) => void,
