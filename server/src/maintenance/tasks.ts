@@ -1,4 +1,5 @@
 import type { Queryable } from "../db/connection.ts";
+import { deleteExpiredSessionsTask } from "../modules/auth/tasks.ts";
 import { refreshFoodWordsTask, updateFoodPopularityTask } from "../modules/foods/tasks.ts";
 import { refreshWorkoutSearchTask } from "../modules/workouts/discovery/refreshTask.ts";
 import { scoreDistributionTask } from "../modules/leaderboards/percentiles.ts";
@@ -12,6 +13,7 @@ export const PERIODIC_TASKS: PeriodicTask[] = [
   refreshWorkoutSearchTask,
   refreshFoodWordsTask,
   updateFoodPopularityTask,
+  deleteExpiredSessionsTask,
 ];
 
 export async function runAllTasks(db: Queryable): Promise<void> {
