@@ -5,7 +5,7 @@ import { runAllTasks } from "../../maintenance/tasks.ts";
 import { groupInBatches } from "../food-import/batches.ts";
 import { getTablePath } from "../food-import/table.ts";
 import { rebuildRankings } from "../results/rebuild.ts";
-import { athleteImporter } from "./athletes.ts";
+import { userImporter } from "./users.ts";
 import { resultImporter } from "./results.ts";
 import { readRows } from "./rows.ts";
 import type { FileImporter } from "./store.ts";
@@ -14,7 +14,7 @@ import { workoutImporter } from "./workouts.ts";
 const CONCURRENT_BATCH_COUNT = 4;
 
 /** Each file refers to the rows of those before it. */
-const IMPORTERS = [athleteImporter, workoutImporter, resultImporter];
+const IMPORTERS = [userImporter, workoutImporter, resultImporter];
 
 export interface RejectedRow {
   file: string;

@@ -6,7 +6,7 @@ import { type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
 import { parseInput } from "../../http/validation.ts";
 import { resultInputSchema } from "../results/schemas.ts";
 import { computeScore } from "../results/score.ts";
-import { createUserIdResolver } from "./athletes.ts";
+import { createUserIdResolver } from "./users.ts";
 import {
   type Cells,
   createCellError,

@@ -11,10 +11,10 @@ import { type Cells, createCellError, parseInteger, sourceIdSchema } from "./cel
 import { listColumnValues, type ParsedRow, parseRows, type Rejection, type SourceRow } from "./rows.ts";
 import { CHANGED_ROW_REASON, type FileImporter } from "./store.ts";
 
-/** No identity provider has this address, so an athlete without an identity is ranked but cannot sign in. */
+/** No identity provider has this address, so a user without an identity is ranked but cannot sign in. */
 const PLACEHOLDER_ISSUER = "https://imported.invalid";
 
-const athleteSchema = profileInputSchema
+const importedUserSchema = profileInputSchema
   .pick({ displayName: true, sex: true, birthYear: true, units: true })
   .extend({
     id: sourceIdSchema,
@@ -22,14 +22,14 @@ const athleteSchema = profileInputSchema
     subject: createTextSchema(1, 255),
   });
 
-type Athlete = z.output<typeof athleteSchema>;
+type ImportedUser = z.output<typeof importedUserSchema>;
 
 const SEX_BY_INITIAL = new Map([
   ["f", "female"],
   ["m", "male"],
 ]);
 
-function parseAthlete(cells: Cells): Athlete {
+function parseImportedUser(cells: Cells): ImportedUser {
   if ((cells.issuer === undefined) !== (cells.subject === undefined)) {
     throw createCellError("subject", "Requires both issuer and subject, or neither");
   }
@@ -43,10 +43,10 @@ function parseAthlete(cells: Cells): Athlete {
     issuer: cells.issuer ?? PLACEHOLDER_ISSUER,
     subject: cells.subject ?? cells.id,
   };
-  return parseInput(athleteSchema, input, "row");
+  return parseInput(importedUserSchema, input, "row");
 }
 
-/** Returns a function from the `column` cell of one of `rows` to the id of that athlete's account. */
+/** Returns a function from the `column` cell of one of `rows` to the id of that user's account. */
 export async function createUserIdResolver(
   tx: Queryable,
   rows: SourceRow[],
@@ -69,23 +69,23 @@ export async function createUserIdResolver(
   };
 }
 
-/** An athlete whose identity has an account already is linked to it, and keeps its profile. Returns the new source ids. */
-async function insertNewAthletes(tx: Queryable, athletes: Athlete[]): Promise<Set<string>> {
-  const newAthletes = sql`(
+/** A user whose identity has an account already is linked to it, and keeps its profile. Returns the new source ids. */
+async function insertNewUsers(tx: Queryable, userRows: ImportedUser[]): Promise<Set<string>> {
+  const newUsers = sql`(
     select distinct on (id) * from rows from (
-      json_to_recordset(${JSON.stringify(athletes)})
+      json_to_recordset(${JSON.stringify(userRows)})
       as (id text, "displayName" text, sex sex, "birthYear" smallint, units units, issuer text, subject text)
     ) with ordinality as batch
     where not exists (select from imported_users where source_id = batch.id)
     order by id, ordinality
-  ) as athletes`;
+  ) as new_users`;
   await tx.execute(sql`
-    insert into users (issuer, subject) select issuer, subject from ${newAthletes} order by issuer, subject
+    insert into users (issuer, subject) select issuer, subject from ${newUsers} order by issuer, subject
     on conflict do nothing
   `);
   const { rows } = await tx.execute<{ sourceId: string }>(sql`
     with accounts as (
-      select athletes.*, users.id as user_id from ${newAthletes} join users using (issuer, subject)
+      select new_users.*, users.id as user_id from ${newUsers} join users using (issuer, subject)
     ), new_profiles as (
       insert into profiles (id, display_name, sex, birth_year, units)
       select user_id, "displayName", sex, "birthYear", units from accounts on conflict do nothing
@@ -96,7 +96,7 @@ async function insertNewAthletes(tx: Queryable, athletes: Athlete[]): Promise<Se
   return new Set(rows.map((row) => row.sourceId));
 }
 
-async function compareWithStored(tx: Queryable, rows: ParsedRow<Athlete>[]): Promise<Rejection[]> {
+async function compareWithStored(tx: Queryable, rows: ParsedRow<ImportedUser>[]): Promise<Rejection[]> {
   const sourceIds = rows.map(({ value }) => value.id);
   const { displayName, sex, birthYear } = profiles;
   const storedRows = await tx
@@ -117,18 +117,20 @@ async function compareWithStored(tx: Queryable, rows: ParsedRow<Athlete>[]): Pro
     if (!stored) {
       return { row, reason: "id: Has deleted their account" };
     }
-    const isEqual = Object.entries(stored).every(([name, field]) => value[name as keyof Athlete] === field);
+    const isEqual = Object.entries(stored).every(
+      ([name, field]) => value[name as keyof ImportedUser] === field,
+    );
     return isEqual ? [] : { row, reason: CHANGED_ROW_REASON };
   });
 }
 
-export const athleteImporter: FileImporter = {
+export const userImporter: FileImporter = {
   fileName: "athletes.csv",
   requiredColumns: ["id", "display_name", "sex", "birth_year"],
   optionalColumns: ["units", "issuer", "subject"],
   async importBatch(tx, rows) {
-    const { parsedRows, rejections } = parseRows(rows, parseAthlete);
-    const createdIds = await insertNewAthletes(
+    const { parsedRows, rejections } = parseRows(rows, parseImportedUser);
+    const createdIds = await insertNewUsers(
       tx,
       parsedRows.map(({ value }) => value),
     );

@@ -2,7 +2,7 @@ import type { Queryable } from "../../db/connection.ts";
 import { movements, workouts } from "../../db/schema/workouts.ts";
 import { parseInput } from "../../http/validation.ts";
 import { workoutInputSchema } from "../workouts/schemas.ts";
-import { createUserIdResolver } from "./athletes.ts";
+import { createUserIdResolver } from "./users.ts";
 import {
   type Cells,
   createCellError,

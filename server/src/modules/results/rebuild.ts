@@ -12,7 +12,7 @@ import {
   updatePercentiles,
 } from "../leaderboards/percentiles.ts";
 import { updateRecords } from "./rankings.ts";
-import { isAnyUser } from "./scope.ts";
+import { lockProfiles } from "../profiles/queries.ts";
 
 /** A request of a user in the batch waits for the whole batch. */
 const BATCH_USER_COUNT = 250;
@@ -61,12 +61,7 @@ async function updateAllUsers(
   let updatedCount = 0;
   async function updateBatch(userIds: string[]): Promise<void> {
     await db.transaction(async (tx) => {
-      await tx
-        .select({ id: profiles.id })
-        .from(profiles)
-        .where(isAnyUser(profiles.id, userIds))
-        .orderBy(profiles.id)
-        .for("no key update");
+      await lockProfiles(tx, userIds);
       await update(tx, userIds);
     });
     updatedCount += userIds.length;
