@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, spacing } from "../theme/tokens";
 import { createThemedStyles } from "../theme/useTheme";
+import { ListCell } from "./ListCell";
 import { type ListQuery, ListStatus } from "./ListStatus";
 import { PullToRefresh } from "./PullToRefresh";
 import { SectionHeader, type SectionHeaderProps } from "./SectionHeader";
@@ -85,6 +86,7 @@ export function SectionList<Item>(props: SectionListProps<Item>): ReactElement {
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={<>{header}</>}
       ListFooterComponent={<ListStatus query={query} isEmpty={cells.length === 0} emptyState={emptyState} />}
       refreshControl={<PullToRefresh onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])} />}
