@@ -32,6 +32,12 @@ function readUrlSetting(name: string): string {
   return url;
 }
 
+/** Uploads source maps and debug symbols during a native release build, with the token in `SENTRY_AUTH_TOKEN`. */
+function getSentryPlugins(): NonNullable<ExpoConfig["plugins"]> {
+  const project = process.env.SENTRY_PROJECT;
+  return project ? [["@sentry/react-native/expo", { organization: readSetting("SENTRY_ORG"), project }]] : [];
+}
+
 const config: ExpoConfig = {
   name: "Repmark",
   slug: "repmark",
@@ -41,7 +47,11 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: IDENTIFIER, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    icon: { light: "./assets/icon.png", dark: "./assets/icon-dark.png", tinted: "./assets/icon-tinted.png" },
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: IDENTIFIER,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
@@ -53,7 +63,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-router",
-    "expo-localization",
+    // The text is English. Android would otherwise mirror every layout for a right-to-left system language.
+    ["expo-localization", { supportsRTL: false }],
     "expo-web-browser",
     "@react-native-community/datetimepicker",
     [
@@ -78,6 +89,7 @@ const config: ExpoConfig = {
         dark: { image: "./assets/mark-dark.png", backgroundColor: DARK_BACKGROUND },
       },
     ],
+    ...getSentryPlugins(),
   ],
   experiments: { typedRoutes: true },
   extra: {
