@@ -6,7 +6,8 @@ const NUMBER_FORMATS = [
 
 /** For display, in the device's locale and without trailing zeros. */
 export function formatNumber(value: number, maxDecimalCount: 0 | 1 | 2 = 0): string {
-  return NUMBER_FORMATS[maxDecimalCount].format(value);
+  // Hermes on iOS rounds half to even, which would format 194.5 as 194.
+  return NUMBER_FORMATS[maxDecimalCount].format(roundDecimals(value, maxDecimalCount));
 }
 
 export function roundDecimals(value: number, decimalCount: number): number {
