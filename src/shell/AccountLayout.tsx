@@ -7,8 +7,8 @@ import { TimerProvider } from "@/features/timer/components/TimerProvider";
 import { useAccount } from "@/services/api/account";
 import { useSessionStore } from "@/services/session/sessionStore";
 import { ErrorState } from "@/shared/components/ErrorState";
-import { Column } from "@/shared/components/Stack";
 import { useTheme } from "@/shared/theme/useTheme";
+import { CenteredScreen } from "./CenteredScreen";
 import { OfflineEssentials } from "./OfflineEssentials";
 import { ToastHost } from "./ToastHost";
 import { UserDataProvider } from "./UserDataProvider";
@@ -28,13 +28,13 @@ function AccountNavigator(): ReactElement {
 
   if (!account) {
     return (
-      <Column isFlexible justify="center" style={{ backgroundColor: colors.background }}>
+      <CenteredScreen>
         {error ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
           <ActivityIndicator aria-label={t("common.loading")} color={colors.onSurface} />
         )}
-      </Column>
+      </CenteredScreen>
     );
   }
   if (!account.profile) {

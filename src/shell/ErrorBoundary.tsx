@@ -4,22 +4,20 @@ import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { reportCrash } from "@/services/crashReporting";
 import { EmptyState } from "@/shared/components/EmptyState";
-import { Column } from "@/shared/components/Stack";
-import { useTheme } from "@/shared/theme/useTheme";
+import { CenteredScreen } from "./CenteredScreen";
 import { ThemeProvider } from "./ThemeProvider";
 
 function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <Column isFlexible justify="center" style={{ backgroundColor: colors.background }}>
+    <CenteredScreen>
       <EmptyState
         icon="construct-outline"
         title={t("errors.crashTitle")}
         message={t("errors.crashMessage")}
         action={{ label: t("common.retry"), icon: "refresh", onPress: onRetry }}
       />
-    </Column>
+    </CenteredScreen>
   );
 }
 

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Text } from "../components/Text";
 import { radius, spacing } from "../theme/tokens";
 import { createThemedStyles } from "../theme/useTheme";
+import { MAX_CHART_FONT_SCALE } from "./axisProps";
 
 interface ChartTooltipProps {
   value: string;
@@ -21,10 +22,10 @@ export function ChartTooltip({ value, date, left, isOnLeft }: ChartTooltipProps)
       style={[styles.container, isOnLeft ? [styles.leftSide, { width: left }] : [styles.rightSide, { left }]]}
     >
       <View style={styles.label}>
-        <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.2}>
+        <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
           {value}
         </Text>
-        <Text variant="axisLabel" color="onPrimary" maxFontSizeMultiplier={1.2}>
+        <Text variant="axisLabel" color="onPrimary" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
           {date}
         </Text>
       </View>

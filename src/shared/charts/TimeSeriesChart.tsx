@@ -1,12 +1,13 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { countCalendarDays, formatDate } from "@/utils/dates";
 import { appendUnit } from "@/utils/units";
 import { Column, Row } from "../components/Stack";
 import { Text } from "../components/Text";
 import { spacing, typography } from "../theme/tokens";
+import { getChartFontScale, MAX_CHART_FONT_SCALE } from "./axisProps";
 import { ChartTooltip } from "./ChartTooltip";
 import { buildTimeSeriesModel, findNearestPoint, type TimeSeriesPoint } from "./timeSeriesModel";
 import { PLOT_INSET, TimeSeriesPlot } from "./TimeSeriesPlot";
@@ -48,7 +49,6 @@ export function TimeSeriesChart({
   height = 140,
 }: TimeSeriesChartProps): ReactElement | null {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const [containerWidth, setContainerWidth] = useState(0);
   const [selection, setSelection] = useState<TimeSeriesPoint>();
   const model = useMemo(
@@ -63,7 +63,8 @@ export function TimeSeriesChart({
 
   const valueLabels = model.valueTicks.map((tick) => formatValue(tick));
   const valueLabelWidth =
-    Math.max(...valueLabels.map((text) => text.length)) * AXIS_CHARACTER_WIDTH * fontScale + spacing.xs;
+    Math.max(...valueLabels.map((text) => text.length)) * AXIS_CHARACTER_WIDTH * getChartFontScale() +
+    spacing.xs;
   const plotLeft = valueLabelWidth + PLOT_INSET;
   const plotWidth = containerWidth - plotLeft - PLOT_INSET;
   const dateFormat =
@@ -129,7 +130,12 @@ export function TimeSeriesChart({
           style={{ marginLeft: valueLabelWidth }}
         >
           {model.dateTicks.map((date) => (
-            <Text key={date} variant="axisLabel" color="onSurfaceVariant" maxFontSizeMultiplier={1.2}>
+            <Text
+              key={date}
+              variant="axisLabel"
+              color="onSurfaceVariant"
+              maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+            >
               {formatDate(date, dateFormat)}
             </Text>
           ))}

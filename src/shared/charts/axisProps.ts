@@ -1,6 +1,14 @@
+import { PixelRatio } from "react-native";
 import type { BarChartPropsType, LineChartPropsType } from "react-native-gifted-charts";
 import type { Colors } from "../theme/colors";
 import { spacing, typography } from "../theme/tokens";
+
+/** A plot keeps its size with large text, so its labels grow no further than this. */
+export const MAX_CHART_FONT_SCALE = 1.2;
+
+export function getChartFontScale(): number {
+  return Math.min(PixelRatio.getFontScale(), MAX_CHART_FONT_SCALE);
+}
 
 interface AxisLayout {
   width: number;
@@ -31,6 +39,11 @@ export function getAxisProps(
     yAxisLabelTexts: valueLabels,
     yAxisLabelWidth: valueLabelWidth,
     yAxisLabelContainerStyle: { justifyContent: "flex-start" },
-    yAxisTextStyle: [typography.axisLabel, { color: colors.onSurfaceVariant }],
+    // The library has no `maxFontSizeMultiplier`, so the size is scaled here.
+    allowFontScaling: false,
+    yAxisTextStyle: {
+      fontSize: typography.axisLabel.fontSize * getChartFontScale(),
+      color: colors.onSurfaceVariant,
+    },
   };
 }

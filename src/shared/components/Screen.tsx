@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGoBack } from "../hooks/useGoBack";
 import { size, spacing } from "../theme/tokens";
 import { createThemedStyles } from "../theme/useTheme";
+import { HeaderTitle } from "./HeaderTitle";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
-import { Text } from "./Text";
 
 export interface ScreenProps {
   title: string;
@@ -41,14 +41,7 @@ export function Screen({
           />
         )}
         <Column isFlexible style={styles.titles}>
-          <Text role="heading" variant="screenTitle" numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <HeaderTitle title={title} subtitle={subtitle} titleLineCount={2} subtitleLineCount={1} />
         </Column>
         {actions}
       </Row>

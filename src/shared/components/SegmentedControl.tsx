@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { radius, size, spacing } from "../theme/tokens";
 import { createThemedStyles } from "../theme/useTheme";
 import { Text } from "./Text";
@@ -27,6 +28,8 @@ export function SegmentedControl<Value>({
   isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const hasEqualSegments = options.length <= 2 && !isLargeText;
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -40,11 +43,7 @@ export function SegmentedControl<Value>({
             disabled={isDisabled}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              options.length <= 2 && styles.equalSegment,
-              isSelected && styles.selected,
-            ]}
+            style={[styles.segment, hasEqualSegments && styles.equalSegment, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? "onPrimary" : "onSurfaceVariant"} isCentered>
               {option.label}

@@ -72,6 +72,12 @@ export function SelectChip<Value>({
 }
 
 const styles = StyleSheet.create({
-  option: { minHeight: size.row, flexDirection: "row", alignItems: "center", paddingHorizontal: spacing.lg },
+  option: {
+    minHeight: size.row,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   label: { flex: 1 },
 });

@@ -6,9 +6,9 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, spacing } from "../theme/tokens";
 import { createThemedStyles } from "../theme/useTheme";
+import { HeaderTitle } from "./HeaderTitle";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
-import { Text } from "./Text";
 
 /** `SlideInDown` would end at the panel's initial `originY`, even if the keyboard or loaded content has changed it since. */
 const ENTRY_ANIMATION = FadeInDown.duration(220);
@@ -51,14 +51,7 @@ export function Sheet({ title, subtitle, onClose, searchField, footer, children 
         >
           <Row gap="md" style={styles.header}>
             <Column isFlexible>
-              <Text role="heading" variant="screenTitle" numberOfLines={3}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" color="onSurfaceVariant">
-                  {subtitle}
-                </Text>
-              ) : null}
+              <HeaderTitle title={title} subtitle={subtitle} titleLineCount={3} />
             </Column>
             <IconButton isFilled icon="close" label={t("common.close")} onPress={onClose} />
           </Row>
