@@ -1,5 +1,11 @@
 /** Keeps the first item of each key, in order. */
 export function uniqueBy<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
-  const seenKeys = new Set<string>();
-  return items.filter((item) => !seenKeys.has(getKey(item)) && seenKeys.add(getKey(item)));
+  const itemsByKey = new Map<string, Item>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) {
+      itemsByKey.set(key, item);
+    }
+  }
+  return [...itemsByKey.values()];
 }

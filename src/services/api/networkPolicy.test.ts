@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { getRequests, mockApi } from "@test/mockApi";
 import { signIn } from "@test/session";
 import { getAccount } from "./generated";
@@ -38,4 +39,13 @@ test("a read that gets 404 is not retried", async () => {
   await fetchAccount();
 
   expect(getRequests("getAccount")).toHaveLength(1);
+});
+
+test("a request without a response marks a connected phone as offline", async () => {
+  await signIn();
+  mockApi.faults = [{ drop: "request" }];
+
+  await expect(getAccount()).rejects.toThrow();
+
+  expect(onlineManager.isOnline()).toBe(false);
 });

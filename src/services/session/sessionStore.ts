@@ -24,7 +24,7 @@ export function getSession(): Session | null {
   return useSessionStore.getState().session;
 }
 
-/** An unreadable session, such as one restored from another phone's backup, counts as signed out. */
+/** An unreadable session, such as one whose Android keystore key was lost, counts as signed out. */
 export async function loadSession(storage: SecureStorage): Promise<void> {
   const session = await storage
     .getItem(STORAGE_KEY)

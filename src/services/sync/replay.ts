@@ -1,6 +1,6 @@
 import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
 import { checkServerHealth } from "@/services/api/connectivity";
-import { getErrorBody } from "@/services/api/errors";
+import { getErrorBody, isNotFoundError } from "@/services/api/errors";
 import { getRetryDelayMs, isRejection, isServerError } from "@/services/api/networkPolicy";
 import { invalidateRoots, type QueryRoot } from "@/services/api/queryClient";
 import type { StoredCache } from "@/services/api/storedCache";
@@ -41,7 +41,7 @@ async function sendItem<Name extends ResourceName>({
     return action === "create" ? createRow(row) : updateRow(row);
   }
   await deleteRow(row.id).catch((error: unknown) => {
-    if (getErrorBody(error)?.code !== "not_found") {
+    if (!isNotFoundError(error)) {
       throw error;
     }
   });

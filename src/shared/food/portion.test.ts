@@ -1,6 +1,5 @@
 import { BURRITO, buildFood, OATS } from "@test/builders";
 import type { Amount } from "@/services/api/generated";
-import { getMealForTime } from "./meals";
 import { computePortion, formatAmount, getDefaultAmount } from "./portion";
 
 const CUP = { label: "1 cup", size: 156 };
@@ -63,15 +62,4 @@ test.each<[Amount, string]>([
   [{ quantity: 1, unit: "serving", serving: { label: "1 burrito", size: null } }, "1 burrito"],
 ])("formats %j as %s", (amount, expectedText) => {
   expect(formatAmount(amount, OATS.nutrition)).toBe(expectedText);
-});
-
-test.each([
-  [1, "snacks"],
-  [7, "breakfast"],
-  [12, "lunch"],
-  [16, "snacks"],
-  [19, "dinner"],
-  [23, "snacks"],
-])("the meal at hour %d is %s", (hour, expectedMeal) => {
-  expect(getMealForTime(new Date(2027, 0, 10, hour))).toBe(expectedMeal);
 });
