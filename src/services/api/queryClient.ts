@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type QueryFilters } from "@tanstack/react-query";
 import { getRetryDelayMs, shouldRetry } from "./networkPolicy";
 
 /** The first element of every query key. A write invalidates whole roots. */
@@ -39,5 +39,8 @@ export function createQueryClient(): QueryClient {
 }
 
 export async function invalidateRoots(queryClient: QueryClient, roots: QueryRoot[]): Promise<void> {
-  await queryClient.invalidateQueries({ predicate: (query) => roots.includes(query.queryKey[0]) });
+  const filters: QueryFilters = { predicate: (query) => roots.includes(query.queryKey[0]) };
+  // `invalidateQueries` joins a query's first fetch instead of restarting it, and its response can predate the write.
+  void queryClient.cancelQueries({ ...filters, type: "active" });
+  await queryClient.invalidateQueries(filters);
 }
