@@ -13,7 +13,8 @@ import { OfflineEssentials } from "./OfflineEssentials";
 import { ToastHost } from "./ToastHost";
 import { UserDataProvider } from "./UserDataProvider";
 
-const SCREEN_OPTIONS = { headerShown: false };
+/** On iOS 26 a swipe anywhere would go back, including a drag across a chart. The swipe from the edge remains. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const SHEET_OPTIONS = {
   ...SCREEN_OPTIONS,
   presentation: "transparentModal",
