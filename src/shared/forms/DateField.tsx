@@ -8,6 +8,7 @@ import { Chip } from "../components/Chip";
 import { ChipGroup } from "../components/ChipGroup";
 import { FieldError } from "../components/Field";
 import { formatDayLabel } from "../dayLabel";
+import { useIsNarrowScreen } from "../hooks/useIsNarrowScreen";
 import { useToday } from "../hooks/useToday";
 import type { FormFieldProps } from "./TextField";
 
@@ -19,6 +20,7 @@ export function DateField<Values extends FieldValues, Output>(
   const { DatePicker } = useDeviceServices();
   const { field, fieldState } = useController(props);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useIsNarrowScreen();
   const today = useToday();
   const shortcutDates = [today, addCalendarDays(today, -1)];
   const isOtherDate = !shortcutDates.includes(field.value);
@@ -45,7 +47,7 @@ export function DateField<Values extends FieldValues, Output>(
           />
         ))}
         <Chip
-          icon="calendar-outline"
+          icon={isNarrow ? undefined : "calendar-outline"}
           label={isOtherDate ? formatDayLabel(field.value, today) : t("common.pickDate")}
           isSelected={isOtherDate}
           onPress={openPicker}
