@@ -11,11 +11,12 @@ import type { ProfileFormValues } from "./profileForm";
 
 const MACRO_TARGET_NAMES = ["proteinGTarget", "carbsGTarget", "fatGTarget"] as const;
 
-export function TargetFields({
-  control,
-}: {
+interface TargetFieldsProps {
   control: Control<ProfileFormValues, unknown, ProfileInput>;
-}): ReactElement {
+  autoFocus?: boolean;
+}
+
+export function TargetFields({ control, autoFocus }: TargetFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [protein, carbs, fat] = useWatch({ control, name: MACRO_TARGET_NAMES });
   const macroKcal = computeMacroKcal(
@@ -30,6 +31,7 @@ export function TargetFields({
         name="kcalTarget"
         label={t("settings.targets.kcalTarget")}
         unit={t("settings.kcalUnit")}
+        autoFocus={autoFocus}
         inputMode="numeric"
       />
       <Row gap="sm" align="flex-start">
