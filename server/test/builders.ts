@@ -15,13 +15,7 @@ export function buildWorkoutInput(overrides: Partial<WorkoutInput> = {}) {
 }
 
 export function buildResultInput(workoutId: string, overrides: Partial<ResultInput> = {}) {
-  return {
-    id: randomUUID(),
-    workoutId,
-    performedOn: new Date().toISOString().slice(0, 10),
-    rx: true,
-    ...overrides,
-  };
+  return { id: randomUUID(), workoutId, performedOn: getDateDaysAgo(0), rx: true, ...overrides };
 }
 
 export function buildMeasureInput(overrides: Partial<MeasureInput> = {}) {

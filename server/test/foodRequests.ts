@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from "node:crypto";
 import type { FoodEntryInput } from "../src/modules/food-entries/schemas.ts";
 import type { Food, FoodInput } from "../src/modules/foods/schemas.ts";
+import { getItems, getJson } from "./requests.ts";
 import type { TestUser } from "./testServer.ts";
 
 export const EATEN_ON = "2025-03-10";
@@ -28,17 +29,14 @@ export async function createFoodEntry(user: TestUser, overrides: Partial<FoodEnt
   return response.body;
 }
 
-export async function listFoodEntries(user: TestUser) {
-  const response = await user.api.get("/food-entries").query({ from: EATEN_ON, to: EATEN_ON }).expect(200);
-  return response.body.items;
+export function listFoodEntries(user: TestUser) {
+  return getItems(user, "/food-entries", { from: EATEN_ON, to: EATEN_ON });
 }
 
-export async function searchFoods(user: TestUser, q: string, source?: string): Promise<Food[]> {
-  const response = await user.api.get("/foods").query({ q, source }).expect(200);
-  return response.body.items;
+export function searchFoods(user: TestUser, q: string, source?: string): Promise<Food[]> {
+  return getItems(user, "/foods", { q, source });
 }
 
-export async function findProduct(user: TestUser, barcode: string): Promise<Food> {
-  const response = await user.api.get(`/foods/barcode/${barcode}`).expect(200);
-  return response.body;
+export function getProduct(user: TestUser, barcode: string): Promise<Food> {
+  return getJson(user, `/foods/barcode/${barcode}`);
 }

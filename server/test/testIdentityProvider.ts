@@ -6,6 +6,7 @@ import supertest from "supertest";
 import { afterAll } from "vitest";
 import { devConfig } from "../dev/config.ts";
 import { createLocalIdentityProvider } from "../dev/identity-provider/provider.ts";
+import type { TestServer } from "./testServer.ts";
 
 export type TestIdentityProvider = Awaited<ReturnType<typeof startTestIdentityProvider>>;
 
@@ -41,5 +42,11 @@ export async function startTestIdentityProvider() {
     };
   }
 
-  return { issuer, requestAuthorizationCode };
+  async function signIn(server: TestServer, username: string) {
+    const input = await requestAuthorizationCode(username);
+    const response = await server.anonymousApi.post("/auth/session").send(input).expect(200);
+    return response.body;
+  }
+
+  return { issuer, requestAuthorizationCode, signIn };
 }

@@ -48,12 +48,17 @@ export async function startTestServer(configOverrides: Partial<ServerConfig> = {
     return user;
   }
 
+  function createUsers(userCount: number) {
+    return Promise.all(Array.from({ length: userCount }, () => createUser()));
+  }
+
   return {
     db: dependencies.db,
     databaseUrl,
     anonymousApi: supertest(httpServer),
     createClient,
     createUser,
+    createUsers,
     createUserWithoutProfile,
   };
 }

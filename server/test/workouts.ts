@@ -1,8 +1,9 @@
+import { getOnlyRow } from "../src/db/rows.ts";
 import { workouts } from "../src/db/schema/workouts.ts";
 import { runTask } from "../src/maintenance/runTask.ts";
 import { refreshWorkoutSearchTask } from "../src/modules/workouts/discovery/refreshTask.ts";
-import { createResult } from "./requests.ts";
 import { buildWorkoutInput } from "./builders.ts";
+import { createResult, getItems } from "./requests.ts";
 import type { TestServer, TestUser } from "./testServer.ts";
 
 type WorkoutColumns = typeof workouts.$inferInsert;
@@ -13,8 +14,12 @@ export async function insertWorkouts(server: TestServer, rows: Partial<WorkoutCo
   return server.db.insert(workouts).values(values).returning();
 }
 
-export async function logByNewUsers(server: TestServer, workoutId: string, userCount: number) {
-  const users = await Promise.all(Array.from({ length: userCount }, () => server.createUser()));
+export async function insertWorkout(server: TestServer, row: Partial<WorkoutColumns>) {
+  return getOnlyRow(await insertWorkouts(server, [row]));
+}
+
+export async function createResultsByNewUsers(server: TestServer, workoutId: string, userCount: number) {
+  const users = await server.createUsers(userCount);
   await Promise.all(users.map((user) => createResult(user, workoutId, { timeS: 300 })));
 }
 
@@ -22,7 +27,7 @@ export function refreshWorkoutSearch(server: TestServer) {
   return runTask(server.db, refreshWorkoutSearchTask);
 }
 
-export async function searchNames(user: TestUser, query: Record<string, unknown>): Promise<string[]> {
-  const { body } = await user.api.get("/workouts").query(query).expect(200);
-  return body.items.map((workout: { name: string }) => workout.name);
+export async function searchWorkoutNames(user: TestUser, query: Record<string, unknown>): Promise<string[]> {
+  const items = await getItems(user, "/workouts", query);
+  return items.map((workout: { name: string }) => workout.name);
 }

@@ -95,8 +95,9 @@ describe("another user", () => {
   test.each(CREATE_REQUESTS)(
     "gets 409 from $title with the owner's id and changes no row",
     async ({ operation, buildInput }) => {
-      const input = await buildInput(fixture, provider);
-      await sendRequest(fixture.owner.api, operation, input).expect(201);
+      const ownFixture = await createFixture(server);
+      const input = await buildInput(ownFixture, provider);
+      await sendRequest(ownFixture.owner.api, operation, input).expect(201);
       await takeChangedTables();
 
       await sendRequest(otherUser.api, operation, input).expect(409);

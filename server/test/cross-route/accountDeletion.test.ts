@@ -1,12 +1,13 @@
+import { addDays } from "date-fns";
 import { eq } from "drizzle-orm";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test, vi } from "vitest";
 import { importedUsers } from "../../src/db/schema/importedUsers.ts";
 import { domainScores } from "../../src/db/schema/rankings.ts";
 import { workouts } from "../../src/db/schema/workouts.ts";
-import { createResult as insertResult } from "../../src/modules/results/commands.ts";
+import * as resultCommands from "../../src/modules/results/commands.ts";
 import { buildResultInput } from "../builders.ts";
-import { waitForBlockedStatements } from "../locks.ts";
-import { createResult, createSquad } from "../requests.ts";
+import { sendDuringTransaction, waitForBlockedStatements } from "../locks.ts";
+import { createResult, createSquad, getItems } from "../requests.ts";
 import { startTestIdentityProvider } from "../testIdentityProvider.ts";
 import { startTestServer, type TestUser } from "../testServer.ts";
 import { listColumnsContaining, listUserForeignKeys } from "./database.ts";
@@ -59,8 +60,8 @@ describe("DELETE /me", () => {
 
     await deleteAccount(owner);
 
-    const { body } = await member.api.get("/results").expect(200);
-    expect(body.items).toMatchObject([{ id: result.id, workout: { authorId: null } }]);
+    const items = await getItems(member, "/results");
+    expect(items).toMatchObject([{ id: result.id, workout: { authorId: null } }]);
   });
 
   test("removes the user from leaderboards", async () => {
@@ -81,14 +82,29 @@ describe("DELETE /me", () => {
   test("keeps a squad that the user only joined", async () => {
     await deleteAccount(member);
 
-    const { body } = await owner.api.get("/squads").expect(200);
-    expect(body.items).toMatchObject([{ id: fixture.squad.id, memberCount: 1 }]);
+    const items = await getItems(owner, "/squads");
+    expect(items).toMatchObject([{ id: fixture.squad.id, memberCount: 1 }]);
   });
 
   test("makes the access token answer account_deleted", async () => {
     await deleteAccount(owner);
 
     expect(await owner.api.get("/me")).toMatchObject({ status: 401, body: { code: "account_deleted" } });
+  });
+
+  test("makes an expired access token answer account_deleted", async () => {
+    await deleteAccount(owner);
+    vi.setSystemTime(addDays(new Date(), 7));
+
+    expect(await owner.api.get("/me")).toMatchObject({ status: 401, body: { code: "account_deleted" } });
+  });
+
+  test("deletes an account without a profile", async () => {
+    const user = await server.createUserWithoutProfile();
+
+    await deleteAccount(user);
+
+    expect(await listColumnsContaining(server.db, user.userId)).toEqual([]);
   });
 
   test("revokes the refresh token", async () => {
@@ -98,15 +114,11 @@ describe("DELETE /me", () => {
   });
 
   test("gives the next sign-in a new user id", async () => {
-    async function signIn() {
-      const input = await provider.requestAuthorizationCode("returning");
-      return (await server.anonymousApi.post("/auth/session").send(input).expect(200)).body;
-    }
-    const firstSession = await signIn();
+    const firstSession = await provider.signIn(server, "returning");
 
     await server.createClient(firstSession.accessToken).delete("/me").expect(204);
 
-    expect((await signIn()).userId).not.toBe(firstSession.userId);
+    expect((await provider.signIn(server, "returning")).userId).not.toBe(firstSession.userId);
   });
 });
 
@@ -114,15 +126,13 @@ describe("DELETE /me with concurrent requests", () => {
   test("keeps a workout on which another user's first result is being saved", async () => {
     const input = buildResultInput(fixture.publicWorkout.id, { timeS: 700 });
 
-    const { deletion } = await server.db.transaction(async (tx) => {
-      await insertResult(tx, member.userId, input);
-      const pendingDeletion = deleteAccount(owner);
-      await waitForBlockedStatements(server.db, 1);
-      return { deletion: pendingDeletion };
-    });
-    await deletion;
+    await sendDuringTransaction(
+      server.db,
+      (tx) => resultCommands.createResult(tx, member.userId, input),
+      owner.api.delete("/me").expect(204),
+    );
 
-    expect((await member.api.get("/results").expect(200)).body.items).toMatchObject([{ id: input.id }]);
+    expect(await getItems(member, "/results")).toMatchObject([{ id: input.id }]);
   });
 
   const insertRequests = [

@@ -1,5 +1,4 @@
-import { randomInt } from "node:crypto";
-import { createFood, createFoodEntry } from "../foodRequests.ts";
+import { createFood, createFoodEntry, generateBarcode } from "../foodRequests.ts";
 import { createMeasure, createResult, createSquad, createWorkout } from "../requests.ts";
 import type { TestServer } from "../testServer.ts";
 
@@ -8,10 +7,6 @@ export type Fixture = Awaited<ReturnType<typeof createFixture>>;
 /** Part of every text of the fixture that no other user may see. */
 export const PRIVATE_TEXT = "Confidential";
 export const BIRTH_YEAR = 1961;
-
-export function generateBarcode() {
-  return String(randomInt(10 ** 12, 10 ** 13));
-}
 
 /** Creates an `owner` with a row of every kind, and a `member` of the owner's squad. */
 export async function createFixture(server: TestServer) {

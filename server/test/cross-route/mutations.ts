@@ -3,7 +3,7 @@ import type { Operation, RequestInput } from "./operations.ts";
 
 const SEED = 20_270_110;
 const RANDOM_MUTATION_COUNT = 20;
-export const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
+const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
 
 const BAD_VALUES: unknown[] = [
   // Wrong types

@@ -5,9 +5,9 @@ import {
   buildSquadInput,
   buildWorkoutInput,
 } from "../builders.ts";
-import { buildFoodEntryInput, buildFoodInput, EATEN_ON } from "../foodRequests.ts";
+import { buildFoodEntryInput, buildFoodInput, EATEN_ON, generateBarcode } from "../foodRequests.ts";
 import type { TestIdentityProvider } from "../testIdentityProvider.ts";
-import { type Fixture, generateBarcode, PRIVATE_TEXT } from "./fixture.ts";
+import { type Fixture, PRIVATE_TEXT } from "./fixture.ts";
 import { getOperation, type RequestInput } from "./operations.ts";
 
 // Every operation of openapi.json needs an entry in one of these tables: a request that succeeds for the fixture's owner.

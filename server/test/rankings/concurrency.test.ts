@@ -1,9 +1,8 @@
 import { expect, test } from "vitest";
 import { rebuildRankings } from "../../src/modules/results/rebuild.ts";
-import { buildProfileInput } from "../builders.ts";
-import { createResult, createWorkout } from "../requests.ts";
+import { createResult, createWorkout, getItems, getJson, saveProfile } from "../requests.ts";
 import { startTestServer, type TestUser } from "../testServer.ts";
-import { buildRepScores, getJson } from "./community.ts";
+import { buildRepScores } from "./community.ts";
 
 const server = await startTestServer();
 
@@ -13,7 +12,7 @@ async function createUserAndWorkout() {
 }
 
 async function listRecordReps(user: TestUser) {
-  const { items } = await getJson(user, "/results");
+  const items = await getItems(user, "/results");
   return items
     .filter((result: { isPr: boolean }) => result.isPr)
     .map((result: { reps: number }) => result.reps);
@@ -21,7 +20,7 @@ async function listRecordReps(user: TestUser) {
 
 test("ranks 32 users who create, edit and delete results on one workout at once", async () => {
   const { user: viewer, workout } = await createUserAndWorkout();
-  const writers = await Promise.all(Array.from({ length: 32 }, () => server.createUser()));
+  const writers = await server.createUsers(32);
 
   await Promise.all(
     writers.map(async (writer, index) => {
@@ -35,7 +34,7 @@ test("ranks 32 users who create, edit and delete results on one workout at once"
     }),
   );
 
-  const { items } = await getJson(viewer, `/leaderboard/${workout.id}`);
+  const items = await getItems(viewer, `/leaderboard/${workout.id}`);
   expect(items).toMatchObject(
     writers.map(({ userId }, index) => ({ userId, rank: index + 1, reps: 100 - index })),
   );
@@ -53,7 +52,7 @@ test("keeps one PR when the devices of one user create and delete results at onc
   expect(await listRecordReps(user)).toEqual([20]);
 });
 
-test("keeps the leaderboard right when results race a profile change, fitness reads and a rebuild", async () => {
+test("lists the best result under the new sex when results race a profile change, fitness reads and a rebuild", async () => {
   const { user, workout } = await createUserAndWorkout();
 
   await Promise.all([
@@ -61,13 +60,10 @@ test("keeps the leaderboard right when results race a profile change, fitness re
       createResult(user, workout.id, score),
       getJson(user, "/me/fitness"),
     ]),
-    user.api
-      .put("/me")
-      .send(buildProfileInput({ sex: "male" }))
-      .expect(200),
+    saveProfile(user, { sex: "male" }),
     rebuildRankings(server.db),
   ]);
 
-  const { items } = await getJson(user, `/leaderboard/${workout.id}`, { sex: "male" });
+  const items = await getItems(user, `/leaderboard/${workout.id}`, { sex: "male" });
   expect(items).toMatchObject([{ userId: user.userId, reps: 10 }]);
 });

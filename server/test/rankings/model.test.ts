@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, test } from "vitest";
+import { getAllPages, getJson } from "../requests.ts";
 import { startTestServer } from "../testServer.ts";
-import { getAllPages, getJson } from "./community.ts";
 import { getFitness, getLeaderboard, getPercentile, listRecordIds } from "./model.ts";
 import { runScenario, type Scenario } from "./scenario.ts";
 
@@ -15,17 +15,17 @@ const FILTERS = [undefined, ...AGE_BRACKETS].flatMap((age) =>
 );
 
 describe.each([
-  [1, undefined],
-  [2, 3],
-  [3, 20],
-])("after the random writes of seed %i, with range size %s", (seed, rangeSize) => {
+  { seed: 1, rangeSize: undefined },
+  { seed: 2, rangeSize: 3 },
+  { seed: 3, rangeSize: 20 },
+])("after the random writes of seed $seed, with range size $rangeSize", ({ seed, rangeSize }) => {
   let scenario: Scenario;
 
   beforeAll(async () => {
     scenario = await runScenario(server, seed, rangeSize);
   });
 
-  async function listStoredResults() {
+  async function listAllResults() {
     const pages = await Promise.all(scenario.users.map((user) => getAllPages(user, "/results")));
     return pages.flatMap((page) => page.items);
   }
@@ -35,6 +35,7 @@ describe.each([
     const workoutId = workouts[workoutIndex].id;
     const members = users.filter((user) => user.isSquadMember);
 
+    // Each filter is read by one member, so that the viewer varies without multiplying the requests.
     for (const [index, viewer] of members.entries()) {
       const viewerFilters = FILTERS.filter(
         (_, filterIndex) => (filterIndex + workoutIndex) % members.length === index,
@@ -51,7 +52,7 @@ describe.each([
   });
 
   test("the PRs equal the model", async () => {
-    const recordIds = (await listStoredResults()).filter((result) => result.isPr).map((result) => result.id);
+    const recordIds = (await listAllResults()).filter((result) => result.isPr).map((result) => result.id);
 
     expect(recordIds.sort()).toEqual(listRecordIds(scenario.results).sort());
   });
@@ -64,13 +65,11 @@ describe.each([
     expect(fitnesses).toMatchObject(users.map((user) => getFitness(results, user)));
   });
 
-  test("the percentiles equal the model once each user has read their fitness", async () => {
-    const { users, results } = scenario;
+  test("the percentiles equal the model", async () => {
+    const { results } = scenario;
 
-    await Promise.all(users.map((user) => getJson(user, "/me/fitness")));
-
-    const storedResults = await listStoredResults();
-    expect(new Map(storedResults.map((result) => [result.id, result.percentile]))).toEqual(
+    const actualResults = await listAllResults();
+    expect(new Map(actualResults.map((result) => [result.id, result.percentile]))).toEqual(
       new Map(results.map((result) => [result.id, getPercentile(results, result)])),
     );
   });

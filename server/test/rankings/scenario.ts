@@ -9,8 +9,8 @@ import { getCurrentYear } from "../../src/modules/profiles/schemas.ts";
 import { rebuildRankings } from "../../src/modules/results/rebuild.ts";
 import { computeScore } from "../../src/modules/results/score.ts";
 import type { WorkoutInput } from "../../src/modules/workouts/schemas.ts";
-import { buildProfileInput, getDateDaysAgo } from "../builders.ts";
-import { createResult, createWorkout } from "../requests.ts";
+import { getDateDaysAgo } from "../builders.ts";
+import { createResult, createWorkout, saveProfile } from "../requests.ts";
 import type { TestServer, TestUser } from "../testServer.ts";
 import { MIN_RANKED_TIME_S, type ModelResult, type ModelScore, type ModelUser } from "./model.ts";
 
@@ -142,10 +142,7 @@ export async function runScenario(server: TestServer, seed: number, rangeSize?: 
     },
     async updateProfile() {
       const user = Object.assign(draw(fc.constantFrom(...users)), draw(profileArbitrary));
-      await user.api
-        .put("/me")
-        .send(buildProfileInput(getProfileFields(user)))
-        .expect(200);
+      await saveProfile(user, getProfileFields(user));
     },
   };
   for (let index = 0; index < OPERATION_COUNT; index++) {

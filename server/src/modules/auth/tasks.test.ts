@@ -1,14 +1,12 @@
 import { addDays } from "date-fns";
 import { eq } from "drizzle-orm";
-import { afterEach, expect, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 import { startTestServer } from "../../../test/testServer.ts";
 import { sessions } from "../../db/schema/auth.ts";
 import { runTask } from "../../maintenance/runTask.ts";
 import { deleteExpiredSessionsTask } from "./tasks.ts";
 
 const server = await startTestServer();
-
-afterEach(() => void vi.useRealTimers());
 
 test.each([
   [89, 1],

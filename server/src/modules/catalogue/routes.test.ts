@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import type { z } from "zod";
-import { createResult, createWorkout } from "../../../test/requests.ts";
+import { createResult, createWorkout, getItems } from "../../../test/requests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
 import { domainEnum } from "../../db/schema/workouts.ts";
 import type { workoutSchema } from "../workouts/schemas.ts";
@@ -10,12 +10,12 @@ import type { movementSchema } from "./schemas.ts";
 const server = await startTestServer();
 const reader = await server.createUser();
 
-async function listMovements(): Promise<z.output<typeof movementSchema>[]> {
-  return (await reader.api.get("/movements").expect(200)).body.items;
+function listMovements(): Promise<z.output<typeof movementSchema>[]> {
+  return getItems(reader, "/movements");
 }
 
-async function listBenchmarks(): Promise<z.output<typeof workoutSchema>[]> {
-  return (await reader.api.get("/benchmarks").expect(200)).body.items;
+function listBenchmarks(): Promise<z.output<typeof workoutSchema>[]> {
+  return getItems(reader, "/benchmarks");
 }
 
 async function findBenchmark(name: string) {

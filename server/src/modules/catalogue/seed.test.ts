@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
-import { getJson, insertOtherUsers } from "../../../test/rankings/community.ts";
-import { createResult } from "../../../test/requests.ts";
+import { insertOtherUsers } from "../../../test/rankings/community.ts";
+import { createResult, getItems, getJson } from "../../../test/requests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
 import { workouts } from "../../db/schema/workouts.ts";
 import { getBenchmarkId } from "./benchmarks.ts";
@@ -41,14 +41,12 @@ test("keeps the results of a benchmark that it updates", async () => {
 
   await seedCatalogue(server.db);
 
-  expect((await getJson(user, `/workouts/${franId}/results`)).items).toMatchObject([
-    { id: result.id, isPr: true },
-  ]);
+  expect(await getItems(user, `/workouts/${franId}/results`)).toMatchObject([{ id: result.id, isPr: true }]);
 });
 
 describe("a changed ranked limit", () => {
   /** Saves a plausible and an implausible time while the benchmark has `maxRankedScoreNorm`. */
-  async function logUnderLimit(benchmarkKey: string, maxRankedScoreNorm: number) {
+  async function createResultsWithLimit(benchmarkKey: string, maxRankedScoreNorm: number) {
     const workoutId = getBenchmarkId(benchmarkKey);
     await server.db.update(workouts).set({ maxRankedScoreNorm }).where(eq(workouts.id, workoutId));
     await createResult(user, workoutId, { timeS: 600 });
@@ -60,26 +58,26 @@ describe("a changed ranked limit", () => {
     ["a stricter", "Grace", -1],
     ["a looser", "Isabel", -1000],
   ])("moves the PR to the best result within %s limit", async (_, benchmarkKey, oldLimit) => {
-    const workoutId = await logUnderLimit(benchmarkKey, oldLimit);
+    const workoutId = await createResultsWithLimit(benchmarkKey, oldLimit);
 
     await seedCatalogue(server.db);
 
-    expect((await getJson(user, `/workouts/${workoutId}/results`)).items).toMatchObject([
+    expect(await getItems(user, `/workouts/${workoutId}/results`)).toMatchObject([
       { timeS: 5, isRanked: false, isPr: false },
       { timeS: 600, isRanked: true, isPr: true },
     ]);
   });
 
   test("replaces the leaderboard row of a result that is no longer ranked", async () => {
-    const workoutId = await logUnderLimit("Diane", -1);
+    const workoutId = await createResultsWithLimit("Diane", -1);
 
     await seedCatalogue(server.db);
 
-    expect((await getJson(user, `/leaderboard/${workoutId}`)).items).toMatchObject([{ rank: 1, timeS: 600 }]);
+    expect(await getItems(user, `/leaderboard/${workoutId}`)).toMatchObject([{ rank: 1, timeS: 600 }]);
   });
 
   test("gives a percentile to a result that becomes ranked", async () => {
-    const workoutId = await logUnderLimit("Karen", -1000);
+    const workoutId = await createResultsWithLimit("Karen", -1000);
     const workout = await getJson(user, `/workouts/${workoutId}`);
     await insertOtherUsers(
       server.db,
@@ -89,7 +87,7 @@ describe("a changed ranked limit", () => {
 
     await seedCatalogue(server.db);
 
-    expect((await getJson(user, `/workouts/${workoutId}/results`)).items).toMatchObject([
+    expect(await getItems(user, `/workouts/${workoutId}/results`)).toMatchObject([
       { timeS: 5, percentile: null },
       { timeS: 600, percentile: 100 },
     ]);

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { eq } from "drizzle-orm";
 import { expect, onTestFinished, test } from "vitest";
-import { getJson } from "../../../test/rankings/community.ts";
+import { getItems, getJson } from "../../../test/requests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
 import { users } from "../../db/schema/auth.ts";
 import { importCommunity, type RejectedRow } from "./importCommunity.ts";
@@ -13,7 +13,7 @@ const server = await startTestServer();
 
 const RESULT_HEADER = "id,athlete_id,workout_id,benchmark,performed_on,time_s,reps,rx,notes";
 
-/** `$` in a file stands for a prefix that no other test uses. Athlete `$a` is linked to the returned user. */
+/** `$` in a file stands for a prefix that no other test uses. The id `$a` is linked to the returned user. */
 async function createCommunity() {
   const user = await server.createUserWithoutProfile();
   const [identity] = await server.db.select().from(users).where(eq(users.id, user.userId));
@@ -39,18 +39,38 @@ async function createCommunity() {
     return { summaries, rejectedRows };
   }
 
-  return { user, runImport, listResults: async () => (await getJson(user, "/results")).items };
+  return { user, runImport, listResults: () => getItems(user, "/results") };
 }
 
-test("puts an athlete's results, with their PR, in the log of the account that has their identity", async () => {
+test("lists the results in the log of the account with the same identity", async () => {
   const { runImport, listResults } = await createCommunity();
 
   await runImport();
 
   expect(await listResults()).toMatchObject([
-    { timeS: 320, isPr: false, workout: { name: "Hill sprints", movements: ["Run", "Toes-to-bar"] } },
+    { timeS: 320, workout: { name: "Hill sprints" } },
+    { timeS: 300, workout: { name: "Hill sprints" } },
+  ]);
+});
+
+test("marks the best imported result as the PR", async () => {
+  const { runImport, listResults } = await createCommunity();
+
+  await runImport();
+
+  expect(await listResults()).toMatchObject([
+    { timeS: 320, isPr: false },
     { timeS: 300, isPr: true },
   ]);
+});
+
+test("resolves movements by name or alias in any case", async () => {
+  const { runImport, listResults } = await createCommunity();
+
+  await runImport();
+
+  const [{ workout }] = await listResults();
+  expect(workout.movements).toEqual(["Run", "Toes-to-bar"]);
 });
 
 test("builds the leaderboard of an imported workout", async () => {
@@ -59,7 +79,7 @@ test("builds the leaderboard of an imported workout", async () => {
   await runImport();
 
   const [{ workoutId }] = await listResults();
-  expect((await getJson(user, `/leaderboard/${workoutId}`)).items).toMatchObject([
+  expect(await getItems(user, `/leaderboard/${workoutId}`)).toMatchObject([
     { rank: 1, displayName: "Calm Heron", timeS: 280 },
     { rank: 2, displayName: "Swift Otter", timeS: 300 },
   ]);
@@ -84,7 +104,7 @@ test("creates nothing on a second run", async () => {
   );
 });
 
-test("keeps an athlete's edit on a second run", async () => {
+test("keeps a user's edit on a second run", async () => {
   const { user, runImport, listResults } = await createCommunity();
   await runImport();
   const [{ id }] = await listResults();

@@ -1,13 +1,8 @@
 import { inArray } from "drizzle-orm";
-import { afterEach, describe, expect, test, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { getDateDaysAgo } from "../../../test/builders.ts";
-import {
-  buildRepScores,
-  getJson,
-  getStoredLevel,
-  insertOtherUsers,
-} from "../../../test/rankings/community.ts";
-import { createResult, createWorkout } from "../../../test/requests.ts";
+import { buildRepScores, getStoredFitnessLevel, insertOtherUsers } from "../../../test/rankings/community.ts";
+import { createResult, createWorkout, getJson } from "../../../test/requests.ts";
 import { startTestServer, type TestUser } from "../../../test/testServer.ts";
 import { users } from "../../db/schema/auth.ts";
 import * as fields from "../../http/fields.ts";
@@ -16,10 +11,8 @@ import type { Domain, DomainFitness } from "./schemas.ts";
 const server = await startTestServer();
 const { db } = server;
 
-afterEach(() => vi.restoreAllMocks());
-
 /** Logs a result that beats `beatenCount` of 20 other users, on a new workout of the domain. */
-async function logResult(user: TestUser, domain: Domain, beatenCount: number, daysAgo = 1) {
+async function createRankedResult(user: TestUser, domain: Domain, beatenCount: number, daysAgo = 1) {
   const workout = await createWorkout(user, { scoring: "reps", domains: [domain] });
   const otherUserIds = await insertOtherUsers(db, workout, buildRepScores(20));
   const result = await createResult(user, workout.id, {
@@ -31,9 +24,9 @@ async function logResult(user: TestUser, domain: Domain, beatenCount: number, da
 
 async function createUserAtLevel70() {
   const user = await server.createUser();
-  await logResult(user, "strength", 12);
-  await logResult(user, "power", 14);
-  return { user, ...(await logResult(user, "endurance", 16)) };
+  await createRankedResult(user, "strength", 12);
+  await createRankedResult(user, "power", 14);
+  return { user, ...(await createRankedResult(user, "endurance", 16)) };
 }
 
 async function getDomain(user: TestUser, domain: Domain): Promise<DomainFitness> {
@@ -57,7 +50,7 @@ describe("fitness level", () => {
   test("is stored by the result write", async () => {
     const { user } = await createUserAtLevel70();
 
-    expect(await getStoredLevel(user)).toBe(70);
+    expect(await getStoredFitnessLevel(user)).toBe(70);
   });
 
   test("needs one more domain after a result is deleted", async () => {
@@ -80,6 +73,7 @@ describe("fitness level", () => {
     const { user } = await createUserAtLevel70();
     const dateNextYear = getDateDaysAgo(-365);
 
+    // Advancing the clock instead would expire the access token.
     vi.spyOn(fields, "getLatestCurrentDate").mockReturnValue(dateNextYear);
 
     expect(await getJson(user, "/me/fitness")).toMatchObject({ fitnessLevel: null, missingDomainCount: 3 });
@@ -95,13 +89,14 @@ describe("fitness level", () => {
       "made private",
       (user: TestUser, path: string) => user.api.patch(path).send({ visibility: "private" }).expect(200),
     ],
-  ])("loses a domain when its workout is %s", async (_name, changeWorkout) => {
+  ])("is cleared when the only workout of a third domain is %s", async (_name, changeWorkout) => {
     const { user, workout, otherUserIds } = await createUserAtLevel70();
+    // A workout that other users have logged cannot be changed.
     await db.delete(users).where(inArray(users.id, otherUserIds));
 
     await changeWorkout(user, `/workouts/${workout.id}`);
 
-    expect(await getStoredLevel(user)).toBeNull();
+    expect(await getStoredFitnessLevel(user)).toBeNull();
   });
 });
 
@@ -113,7 +108,7 @@ describe("domain score", () => {
   ])("is %s", async (_name, beatenCounts, expected) => {
     const user = await server.createUser();
     for (const beatenCount of beatenCounts) {
-      await logResult(user, "power", beatenCount);
+      await createRankedResult(user, "power", beatenCount);
     }
 
     expect(await getDomain(user, "power")).toMatchObject({ score: expected });
@@ -121,7 +116,7 @@ describe("domain score", () => {
 
   test("takes one percentile from a repeated workout", async () => {
     const user = await server.createUser();
-    const { workout } = await logResult(user, "power", 16);
+    const { workout } = await createRankedResult(user, "power", 16);
 
     await createResult(user, workout.id, { reps: 3 });
 
@@ -133,7 +128,7 @@ describe("domain score", () => {
     [366, 10],
   ])("with a PR from %i days ago and a recent worse result is %i", async (daysAgo, expected) => {
     const user = await server.createUser();
-    const { workout } = await logResult(user, "power", 16, daysAgo);
+    const { workout } = await createRankedResult(user, "power", 16, daysAgo);
 
     await createResult(user, workout.id, { reps: 3 });
 
@@ -142,8 +137,8 @@ describe("domain score", () => {
 
   test("lists its results, highest first, with the last date on which each counts", async () => {
     const user = await server.createUser();
-    const lower = await logResult(user, "power", 10, 5);
-    const higher = await logResult(user, "power", 16, 300);
+    const lower = await createRankedResult(user, "power", 10, 5);
+    const higher = await createRankedResult(user, "power", 16, 300);
 
     const { results } = await getDomain(user, "power");
 

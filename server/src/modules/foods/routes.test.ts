@@ -4,8 +4,10 @@ import {
   createFood,
   createFoodEntry,
   generateBarcode,
+  getProduct,
   searchFoods,
 } from "../../../test/foodRequests.ts";
+import { getJson } from "../../../test/requests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
 
 const server = await startTestServer();
@@ -47,17 +49,20 @@ describe("barcodes", () => {
   test("answers a duplicate with the existing food", async () => {
     const food = await createFood(user, { barcode: "036000291452" });
 
-    const response = await otherUser.api.post("/foods").send(buildFoodInput({ barcode: "0036000291452" }));
+    const response = await otherUser.api
+      .post("/foods")
+      .send(buildFoodInput({ barcode: "0036000291452" }))
+      .expect(409);
 
-    expect(response.status).toBe(409);
     expect(response.body).toMatchObject({ code: "duplicate_barcode", existingFood: { id: food.id } });
   });
 
-  test("accepts one of several concurrent contributions", async () => {
+  test("accepts one of several users' concurrent contributions", async () => {
     const barcode = generateBarcode();
+    const contributors = await server.createUsers(6);
 
     const responses = await Promise.all(
-      Array.from({ length: 6 }, () => user.api.post("/foods").send(buildFoodInput({ barcode }))),
+      contributors.map(({ api }) => api.post("/foods").send(buildFoodInput({ barcode }))),
     );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409, 409, 409]);
@@ -72,6 +77,7 @@ describe("creating a food", () => {
     const responses = await Promise.all(Array.from({ length: 4 }, () => user.api.post("/foods").send(input)));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 201]);
+    expect(responses.map(({ body }) => body.id)).toEqual(Array(4).fill(input.id));
   });
 
   test("reveals nothing for the id of another user's food", async () => {
@@ -129,11 +135,13 @@ describe("visibility", () => {
     expect(await searchFoods(otherUser, "zanzibar")).toEqual([]);
   });
 
-  test("answers 404 for another user's private food", async () => {
-    const food = await createFood(user);
+  test("marks a shared product as editable only for its contributor", async () => {
+    const food = await createFood(user, { barcode: generateBarcode() });
 
-    await otherUser.api.get(`/foods/${food.id}`).expect(404);
-    await otherUser.api.patch(`/foods/${food.id}`).send(buildFoodInput()).expect(404);
+    expect([food, await getJson(otherUser, `/foods/${food.id}`)]).toMatchObject([
+      { isEditable: true },
+      { isEditable: false },
+    ]);
   });
 
   test("shows a shared product without its contributor's id", async () => {
@@ -141,7 +149,6 @@ describe("visibility", () => {
 
     const response = await otherUser.api.get(`/foods/${food.id}`).expect(200);
 
-    expect(response.body.isEditable).toBe(false);
     expect(response.text).not.toContain(user.userId);
   });
 });
@@ -155,8 +162,7 @@ describe("correcting a food", () => {
       .send(buildFoodInput({ kcal: 370 }))
       .expect(200);
 
-    const response = await otherUser.api.get(`/foods/barcode/${food.barcode}`);
-    expect(response.body.nutrition.kcal).toBe(370);
+    expect(await getProduct(otherUser, food.barcode)).toMatchObject({ nutrition: { kcal: 370 } });
   });
 
   test("rejects a correction by another user", async () => {
@@ -199,8 +205,6 @@ describe("recent foods", () => {
     const food = await createFood(user, { barcode: generateBarcode() });
     await createFoodEntry(user, { foodId: food.id, amount: FIFTY_GRAMS });
 
-    const response = await otherUser.api.get(`/foods/${food.id}`);
-
-    expect(response.body.lastAmount).toBeNull();
+    expect(await getJson(otherUser, `/foods/${food.id}`)).toMatchObject({ lastAmount: null });
   });
 });

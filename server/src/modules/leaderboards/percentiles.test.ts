@@ -1,10 +1,10 @@
 import { describe, expect, test } from "vitest";
-import { buildProfileInput } from "../../../test/builders.ts";
-import { buildRepScores, getJson, insertOtherUsers } from "../../../test/rankings/community.ts";
-import { createResult, createWorkout } from "../../../test/requests.ts";
+import { buildRepScores, insertOtherUsers } from "../../../test/rankings/community.ts";
+import { createResult, createWorkout, getJson, saveProfile } from "../../../test/requests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
-import { runAllTasks } from "../../maintenance/tasks.ts";
+import { runTask } from "../../maintenance/runTask.ts";
 import { sumUserCounts } from "./buckets.ts";
+import { scoreDistributionTask } from "./percentiles.ts";
 
 const server = await startTestServer();
 const { db } = server;
@@ -13,7 +13,7 @@ async function createPool(otherUserCount: number) {
   const user = await server.createUser();
   const workout = await createWorkout(user, { scoring: "reps" });
   await insertOtherUsers(db, workout, buildRepScores(otherUserCount));
-  await runAllTasks(db);
+  await runTask(db, scoreDistributionTask);
   return { user, workout };
 }
 
@@ -22,7 +22,7 @@ test.each([
   ["100 for beating everyone", 20, { reps: 21 }, 100],
   ["0 for a scaled score among Rx ones", 20, { reps: 21, rx: false }, 0],
   ["null with 19 other users", 19, { reps: 13 }, null],
-])("is %s", async (_name, otherUserCount, score, expected) => {
+])("a percentile is %s", async (_name, otherUserCount, score, expected) => {
   const { user, workout } = await createPool(otherUserCount);
 
   expect(await createResult(user, workout.id, score)).toMatchObject({ percentile: expected });
@@ -40,10 +40,7 @@ test("follows a change of sex into the other pool", async () => {
   await insertOtherUsers(db, workout, buildRepScores(40), { sex: "male" });
   await createResult(user, workout.id, { reps: 13 });
 
-  await user.api
-    .put("/me")
-    .send(buildProfileInput({ sex: "male" }))
-    .expect(200);
+  await saveProfile(user, { sex: "male" });
 
   expect(await getJson(user, "/results")).toMatchObject({ items: [{ percentile: 30 }] });
 });
@@ -79,8 +76,7 @@ describe("in a pool of 1,000 or more", () => {
     await insertOtherUsers(db, workout, Array(1000).fill({ reps: 5000 }));
     await createResult(user, workout.id, { reps: 601 });
 
-    await runAllTasks(db);
-    await getJson(user, "/me/fitness");
+    await runTask(db, scoreDistributionTask);
 
     expect(await getJson(user, "/results")).toMatchObject({ items: [{ percentile: 30 }] });
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
 import { buildMeasureInput, getDateDaysAgo } from "../../../test/builders.ts";
-import { createMeasure } from "../../../test/requests.ts";
+import { createMeasure, getAllPages, getItems, getJson } from "../../../test/requests.ts";
 import { startTestServer, type TestUser } from "../../../test/testServer.ts";
 import { bodyMeasures } from "../../db/schema/measures.ts";
 
@@ -12,12 +12,12 @@ beforeEach(async () => {
   user = await server.createUser();
 });
 
-async function listMeasures(query = {}) {
-  return (await user.api.get("/measures").query(query).expect(200)).body;
+function listMeasures(query = {}) {
+  return getItems(user, "/measures", query);
 }
 
-async function getSeries(query: { metric: string; from?: string }) {
-  return (await user.api.get("/measures/series").query(query).expect(200)).body;
+function getSeries(query: { metric: string; from?: string }) {
+  return getJson(user, "/measures/series", query);
 }
 
 /** Inserts one measure for each of the last `dayCount` days. The weight is 60 kg today and 10 g more each day before. */
@@ -38,9 +38,7 @@ describe("POST /measures", () => {
 
     await user.api.post("/measures").send(input).expect(201);
 
-    expect((await listMeasures()).items).toEqual([
-      { ...input, waistCm: null, createdAt: expect.any(String) },
-    ]);
+    expect(await listMeasures()).toEqual([{ ...input, waistCm: null, createdAt: expect.any(String) }]);
   });
 
   test("answers a replay with the stored measure", async () => {
@@ -48,7 +46,7 @@ describe("POST /measures", () => {
 
     await user.api
       .post("/measures")
-      .send(buildMeasureInput({ id: measure.id }))
+      .send(buildMeasureInput({ id: measure.id, weightKg: 90 }))
       .expect(200, measure);
   });
 
@@ -73,7 +71,7 @@ describe("POST /measures", () => {
     ["weightKg", 400.1],
     ["waistCm", 29.9],
     ["waistCm", 250.1],
-    ["measuredOn", getDateDaysAgo(-2)],
+    ["measuredOn", getDateDaysAgo(-1)],
   ])("rejects %s %s and saves nothing", async (field, value) => {
     const response = await user.api
       .post("/measures")
@@ -81,7 +79,7 @@ describe("POST /measures", () => {
       .expect(422);
 
     expect(Object.keys(response.body.fieldErrors)).toEqual([field]);
-    expect((await listMeasures()).items).toEqual([]);
+    expect(await listMeasures()).toEqual([]);
   });
 
   test("rejects a measure without a value", async () => {
@@ -99,7 +97,7 @@ describe("PATCH /measures/{id}", () => {
 
     await user.api.patch(`/measures/${measure.id}`).send(changes).expect(200);
 
-    expect((await listMeasures()).items).toEqual([{ ...measure, ...changes }]);
+    expect(await listMeasures()).toEqual([{ ...measure, ...changes }]);
   });
 
   test("rejects clearing the only value", async () => {
@@ -116,7 +114,7 @@ describe("DELETE /measures/{id}", () => {
 
     await user.api.delete(`/measures/${deletedMeasure.id}`).expect(204);
 
-    expect((await listMeasures()).items).toEqual([keptMeasure]);
+    expect(await listMeasures()).toEqual([keptMeasure]);
   });
 });
 
@@ -124,17 +122,16 @@ describe("GET /measures", () => {
   test("pages through every measure, newest first", async () => {
     const rows = await insertDailyWeights(70);
 
-    const firstPage = await listMeasures();
-    const secondPage = await listMeasures({ cursor: firstPage.nextCursor });
+    const { items, nextCursor } = await getAllPages(user, "/measures");
 
-    expect([...firstPage.items, ...secondPage.items]).toMatchObject(rows.map(({ id }) => ({ id })));
-    expect(secondPage.nextCursor).toBeNull();
+    expect(nextCursor).not.toBeNull();
+    expect(items).toMatchObject(rows.map(({ id }) => ({ id })));
   });
 
   test("starts at the from date", async () => {
     await insertDailyWeights(5);
 
-    expect((await listMeasures({ from: getDateDaysAgo(2) })).items).toHaveLength(3);
+    expect(await listMeasures({ from: getDateDaysAgo(2) })).toHaveLength(3);
   });
 });
 

@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { buildResultInput } from "../../../test/builders.ts";
+import { getItems } from "../../../test/requests.ts";
 import { startTestServer, type TestUser } from "../../../test/testServer.ts";
-import { insertWorkouts } from "../../../test/workouts.ts";
+import { insertWorkout } from "../../../test/workouts.ts";
 
 const RESULT_COUNT = 5;
 const FASTEST_RANKED_TIME_S = 100;
@@ -66,10 +67,10 @@ function getExpectedRecords(results: Result[]) {
 }
 
 test("leaves exactly the best result as the PR after random, partly concurrent writes", async () => {
-  const workoutId = randomUUID();
-  await insertWorkouts(server, [
-    { id: workoutId, timeCapS: 720, maxRankedScoreNorm: -FASTEST_RANKED_TIME_S },
-  ]);
+  const { id: workoutId } = await insertWorkout(server, {
+    timeCapS: 720,
+    maxRankedScoreNorm: -FASTEST_RANKED_TIME_S,
+  });
 
   const property = fc.asyncProperty(batchesArbitrary, async (batches) => {
     const user = await server.createUser();
@@ -80,7 +81,7 @@ test("leaves exactly the best result as the PR after random, partly concurrent w
           sendOperation(user, workoutId, `${idPrefix}${operation.resultIndex}`, operation),
         ),
       );
-      const results: Result[] = (await user.api.get("/results").expect(200)).body.items;
+      const results: Result[] = await getItems(user, "/results");
 
       expect(responses.filter(({ ok, notFound }) => !ok && !notFound).map(({ body }) => body)).toEqual([]);
       expect(results.filter(({ isPr }) => isPr)).toEqual(getExpectedRecords(results));

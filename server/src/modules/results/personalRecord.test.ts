@@ -1,14 +1,12 @@
 import { expect, test } from "vitest";
-import { createResult, createWorkout } from "../../../test/requests.ts";
+import { createResult, createWorkout, getItems } from "../../../test/requests.ts";
 import { startTestServer, type TestUser } from "../../../test/testServer.ts";
 
 const server = await startTestServer();
 
-async function getRecordIds(user: TestUser, workoutId: string) {
-  const { body } = await user.api.get(`/workouts/${workoutId}/results`).expect(200);
-  return body.items
-    .filter((result: { isPr: boolean }) => result.isPr)
-    .map((result: { id: string }) => result.id);
+async function listRecordIds(user: TestUser, workoutId: string) {
+  const items = await getItems(user, `/workouts/${workoutId}/results`);
+  return items.filter((result: { isPr: boolean }) => result.isPr).map((result: { id: string }) => result.id);
 }
 
 async function createUserWithRecord() {
@@ -33,7 +31,7 @@ test.each([
 
   await createResult(user, workout.id, score);
 
-  expect(await getRecordIds(user, workout.id)).toEqual([record.id]);
+  expect(await listRecordIds(user, workout.id)).toEqual([record.id]);
 });
 
 test.each([
@@ -44,7 +42,7 @@ test.each([
 
   const result = await createResult(user, workout.id, score);
 
-  expect(await getRecordIds(user, workout.id)).toEqual([result.id]);
+  expect(await listRecordIds(user, workout.id)).toEqual([result.id]);
 });
 
 test("moves the PR when an edit makes it slower", async () => {
@@ -53,7 +51,7 @@ test("moves the PR when an edit makes it slower", async () => {
 
   await user.api.patch(`/results/${record.id}`).send({ timeS: 372 }).expect(200);
 
-  expect(await getRecordIds(user, workout.id)).toEqual([secondBest.id]);
+  expect(await listRecordIds(user, workout.id)).toEqual([secondBest.id]);
 });
 
 test("moves the PR when it is deleted", async () => {
@@ -62,7 +60,7 @@ test("moves the PR when it is deleted", async () => {
 
   await user.api.delete(`/results/${record.id}`).expect(204);
 
-  expect(await getRecordIds(user, workout.id)).toEqual([secondBest.id]);
+  expect(await listRecordIds(user, workout.id)).toEqual([secondBest.id]);
 });
 
 test("does not mark a failed attempt as the PR", async () => {

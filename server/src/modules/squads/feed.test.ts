@@ -1,9 +1,15 @@
-import { eq } from "drizzle-orm";
 import { beforeEach, describe, expect, test } from "vitest";
-import { buildSquadInput, getDateDaysAgo } from "../../../test/builders.ts";
-import { createResult, createSquad, createWorkout } from "../../../test/requests.ts";
+import { getDateDaysAgo } from "../../../test/builders.ts";
+import {
+  createResult,
+  createSquad,
+  createWorkout,
+  getAllPages,
+  getItems,
+  joinSquad,
+} from "../../../test/requests.ts";
 import { startTestServer, type TestUser } from "../../../test/testServer.ts";
-import { workouts } from "../../db/schema/workouts.ts";
+import { insertWorkout } from "../../../test/workouts.ts";
 
 const server = await startTestServer();
 let owner: TestUser;
@@ -18,8 +24,8 @@ beforeEach(async () => {
   workoutId = (await createWorkout(owner)).id;
 });
 
-async function getFeed(user: TestUser, query = {}) {
-  return (await user.api.get(`/squads/${squad.id}/feed`).query(query).expect(200)).body;
+function listFeedItems(user: TestUser) {
+  return getItems(user, `/squads/${squad.id}/feed`);
 }
 
 function getSquadLeaderboard(user: TestUser) {
@@ -36,15 +42,15 @@ describe("GET /squads/{id}/feed", () => {
     const result = await createResult(owner, workoutId, { timeS: 262 });
     const newMember = await server.createUser();
 
-    await newMember.api.post("/squads/join").send({ inviteCode: squad.inviteCode }).expect(200);
+    await joinSquad(newMember, squad.inviteCode).expect(200);
 
-    expect((await getFeed(newMember)).items).toMatchObject([{ id: result.id }]);
+    expect(await listFeedItems(newMember)).toMatchObject([{ id: result.id }]);
   });
 
   test("exposes the name, workout, score, PR mark and rank, and no other field", async () => {
     const result = await createResult(owner, workoutId, { timeS: 262, notes: "Sore shoulder" });
 
-    expect((await getFeed(member)).items).toEqual([
+    expect(await listFeedItems(member)).toEqual([
       {
         id: result.id,
         userId: owner.userId,
@@ -67,20 +73,20 @@ describe("GET /squads/{id}/feed", () => {
   test("omits results on private workouts, even for their author", async () => {
     await createPrivateResult(owner);
 
-    expect([...(await getFeed(member)).items, ...(await getFeed(owner)).items]).toEqual([]);
+    expect([...(await listFeedItems(member)), ...(await listFeedItems(owner))]).toEqual([]);
   });
 
   test("omits results of users outside the squad", async () => {
     await createResult(await server.createUser(), workoutId, { timeS: 300 });
 
-    expect((await getFeed(member)).items).toEqual([]);
+    expect(await listFeedItems(member)).toEqual([]);
   });
 
-  test("ends 30 days ago", async () => {
+  test("includes a result from 30 days ago and none older", async () => {
     await createResult(owner, workoutId, { timeS: 300, performedOn: getDateDaysAgo(30) });
     await createResult(owner, workoutId, { timeS: 300, performedOn: getDateDaysAgo(31) });
 
-    expect((await getFeed(member)).items).toMatchObject([{ performedOn: getDateDaysAgo(30) }]);
+    expect(await listFeedItems(member)).toMatchObject([{ performedOn: getDateDaysAgo(30) }]);
   });
 
   test("pages through the results of all members, newest first", async () => {
@@ -95,24 +101,23 @@ describe("GET /squads/{id}/feed", () => {
       }
     }
 
-    const firstPage = await getFeed(member);
-    const secondPage = await getFeed(member, { cursor: firstPage.nextCursor });
+    const { items, nextCursor } = await getAllPages(member, `/squads/${squad.id}/feed`);
 
-    expect([...firstPage.items, ...secondPage.items]).toMatchObject(expectedItems);
-    expect(secondPage.nextCursor).toBeNull();
+    expect(nextCursor).not.toBeNull();
+    expect(items).toMatchObject(expectedItems);
   });
 });
 
 describe("squadRank", () => {
   test("is the member's rank on the squad leaderboard", async () => {
     const thirdUser = await server.createUser();
-    await thirdUser.api.post("/squads/join").send({ inviteCode: squad.inviteCode }).expect(200);
+    await joinSquad(thirdUser, squad.inviteCode).expect(200);
     await createResult(await server.createUser(), workoutId, { timeS: 100 });
     await createResult(owner, workoutId, { timeS: 190, rx: false, performedOn: getDateDaysAgo(0) });
     await createResult(member, workoutId, { timeS: 272, performedOn: getDateDaysAgo(1) });
     await createResult(thirdUser, workoutId, { timeS: 272, performedOn: getDateDaysAgo(2) });
 
-    const { items } = await getFeed(member);
+    const items = await listFeedItems(member);
 
     const { body: leaderboard } = await getSquadLeaderboard(member).expect(200);
     expect(items).toMatchObject(
@@ -126,7 +131,7 @@ describe("squadRank", () => {
     await createResult(member, workoutId, { timeS: 250, performedOn: getDateDaysAgo(1) });
     await createResult(owner, workoutId, { timeS: 300 });
 
-    expect((await getFeed(member)).items).toMatchObject([
+    expect(await listFeedItems(member)).toMatchObject([
       { timeS: 300, squadRank: 1 },
       { timeS: 250, squadRank: 2 },
     ]);
@@ -136,14 +141,14 @@ describe("squadRank", () => {
     await createResult(owner, workoutId, { timeS: 200 });
     await createResult(member, (await createWorkout(member)).id, { timeS: 300 });
 
-    expect((await getFeed(member)).items).toMatchObject([{ squadRank: 1 }, { squadRank: 1 }]);
+    expect(await listFeedItems(member)).toMatchObject([{ squadRank: 1 }, { squadRank: 1 }]);
   });
 
   test("is null for a member whose only result is not ranked", async () => {
-    await server.db.update(workouts).set({ maxRankedScoreNorm: -100 }).where(eq(workouts.id, workoutId));
-    await createResult(owner, workoutId, { timeS: 42 });
+    const workout = await insertWorkout(server, { maxRankedScoreNorm: -100 });
+    await createResult(owner, workout.id, { timeS: 42 });
 
-    expect((await getFeed(member)).items).toMatchObject([{ timeS: 42, squadRank: null }]);
+    expect(await listFeedItems(member)).toMatchObject([{ timeS: 42, squadRank: null }]);
   });
 });
 
@@ -153,25 +158,22 @@ describe("a removed member", () => {
     await owner.api.delete(`/squads/${squad.id}/members/${member.userId}`).expect(204);
   });
 
-  test("loses the feed at once", async () => {
+  test("gets 404 from the feed", async () => {
     await member.api.get(`/squads/${squad.id}/feed`).expect(404);
   });
 
-  test("loses the squad leaderboard at once", async () => {
+  test("gets 404 from the squad leaderboard", async () => {
     await getSquadLeaderboard(member).expect(404);
   });
 
-  test("disappears from the feed", async () => {
-    expect((await getFeed(owner)).items).toEqual([]);
+  test("has no results in the feed", async () => {
+    expect(await listFeedItems(owner)).toEqual([]);
   });
 });
 
 describe("the latest activity in GET /squads", () => {
   test("is the newest public result of each squad", async () => {
-    await member.api
-      .post("/squads")
-      .send(buildSquadInput({ name: "1 member" }))
-      .expect(201);
+    await createSquad(member, [], { name: "1 member" });
     const memberResult = await createResult(member, workoutId, {
       timeS: 300,
       performedOn: getDateDaysAgo(2),
@@ -179,9 +181,9 @@ describe("the latest activity in GET /squads", () => {
     const ownerResult = await createResult(owner, workoutId, { timeS: 262, performedOn: getDateDaysAgo(1) });
     await createPrivateResult(owner);
 
-    const { body } = await member.api.get("/squads").expect(200);
+    const items = await getItems(member, "/squads");
 
-    expect(body.items).toMatchObject([
+    expect(items).toMatchObject([
       { latestActivity: { id: memberResult.id, displayName: "Member", timeS: 300 } },
       { latestActivity: { id: ownerResult.id, displayName: "Owner", timeS: 262 } },
     ]);

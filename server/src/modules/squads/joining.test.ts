@@ -1,8 +1,8 @@
 import { randomInt } from "node:crypto";
 import { beforeEach, describe, expect, test, vi } from "vitest";
-import { buildSquadInput } from "../../../test/builders.ts";
-import { createSquad } from "../../../test/requests.ts";
+import { createSquad, joinSquad } from "../../../test/requests.ts";
 import { startTestServer, type TestUser } from "../../../test/testServer.ts";
+import { INVITE_CODE_ALPHABET } from "./inviteCodes.ts";
 
 vi.mock("node:crypto", async (importOriginal) => {
   const crypto = await importOriginal<typeof import("node:crypto")>();
@@ -17,18 +17,10 @@ beforeEach(async () => {
   [owner, user] = await Promise.all([server.createUser(), server.createUser()]);
 });
 
-function joinSquad(joiningUser: TestUser, inviteCode: string) {
-  return joiningUser.api.post("/squads/join").send({ inviteCode });
-}
-
-function createUsers(userCount: number) {
-  return Promise.all(Array.from({ length: userCount }, () => server.createUser()));
-}
-
-/** Makes the next generated code consist of the alphabet's character at `characterIndex`. */
-function stubNextCode(characterIndex: number) {
+/** Makes the next generated code consist of `character` alone. */
+function stubNextCode(character: string) {
   for (let index = 0; index < 8; index += 1) {
-    vi.mocked(randomInt).mockImplementationOnce(() => characterIndex);
+    vi.mocked(randomInt).mockImplementationOnce(() => INVITE_CODE_ALPHABET.indexOf(character));
   }
 }
 
@@ -40,17 +32,17 @@ describe("invite codes", () => {
   });
 
   test("are never ZZZZZZZZ", async () => {
-    stubNextCode(31);
-    stubNextCode(30);
+    stubNextCode("Z");
+    stubNextCode("Y");
 
     expect((await createSquad(owner)).inviteCode).toBe("YYYYYYYY");
   });
 
   test("are generated again when another squad has the code", async () => {
-    stubNextCode(0);
+    stubNextCode("2");
     await createSquad(owner);
-    stubNextCode(0);
-    stubNextCode(1);
+    stubNextCode("2");
+    stubNextCode("3");
 
     expect((await createSquad(user)).inviteCode).toBe("33333333");
   });
@@ -109,7 +101,7 @@ describe("POST /squads/join", () => {
 
   test("leaves exactly 50 members after 60 concurrent joins", async () => {
     const squad = await createSquad(owner);
-    const users = await createUsers(60);
+    const users = await server.createUsers(60);
 
     const responses = await Promise.all(users.map((joiningUser) => joinSquad(joiningUser, squad.inviteCode)));
 
@@ -119,7 +111,7 @@ describe("POST /squads/join", () => {
   });
 
   test("lets a member of a full squad repeat the join", async () => {
-    const squad = await createSquad(owner, [user, ...(await createUsers(48))]);
+    const squad = await createSquad(owner, [user, ...(await server.createUsers(48))]);
 
     await joinSquad(user, squad.inviteCode).expect(200);
   });
@@ -134,7 +126,7 @@ describe("POST /squads/join", () => {
   test("rejects a user's 101st squad", async () => {
     const squad = await createSquad(owner);
     for (let index = 0; index < 100; index += 1) {
-      await user.api.post("/squads").send(buildSquadInput()).expect(201);
+      await createSquad(user);
     }
 
     const { body } = await joinSquad(user, squad.inviteCode).expect(409);

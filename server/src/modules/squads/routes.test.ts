@@ -1,9 +1,11 @@
 import { eq } from "drizzle-orm";
 import { beforeEach, describe, expect, test } from "vitest";
 import { buildSquadInput } from "../../../test/builders.ts";
-import { createSquad } from "../../../test/requests.ts";
+import { sendDuringTransaction } from "../../../test/locks.ts";
+import { createSquad, getItems, getJson } from "../../../test/requests.ts";
 import { startTestServer, type TestUser } from "../../../test/testServer.ts";
 import { profiles } from "../../db/schema/profiles.ts";
+import { removeMember, transferSquad } from "./commands.ts";
 
 const server = await startTestServer();
 let owner: TestUser;
@@ -18,34 +20,32 @@ beforeEach(async () => {
   squadPath = `/squads/${squad.id}`;
 });
 
-async function getSquad(user: TestUser) {
-  return (await user.api.get(squadPath).expect(200)).body;
+function getSquad(user: TestUser) {
+  return getJson(user, squadPath);
 }
 
-async function listSquads(user: TestUser) {
-  return (await user.api.get("/squads").expect(200)).body.items;
+function listSquads(user: TestUser) {
+  return getItems(user, "/squads");
 }
 
 describe("POST /squads", () => {
   test("makes the caller the owner and only member", async () => {
-    const { body } = await member.api
-      .post("/squads")
-      .send(buildSquadInput({ name: " Rowers " }))
-      .expect(201);
-
-    expect(body).toMatchObject({
-      name: "Rowers",
+    expect(await createSquad(member)).toMatchObject({
       role: "owner",
       members: [{ userId: member.userId, role: "owner" }],
     });
   });
 
-  test("answers a retry with the stored squad", async () => {
+  test("trims the name", async () => {
+    expect(await createSquad(member, [], { name: " Rowers " })).toMatchObject({ name: "Rowers" });
+  });
+
+  test("answers a replay with the stored squad", async () => {
     const storedSquad = await getSquad(owner);
 
     await owner.api
       .post("/squads")
-      .send(buildSquadInput({ id: squad.id }))
+      .send(buildSquadInput({ id: squad.id, name: "Other" }))
       .expect(200, storedSquad);
   });
 
@@ -62,10 +62,7 @@ describe("GET /squads", () => {
   });
 
   test("lists the caller's squads by name, with role and member count", async () => {
-    await member.api
-      .post("/squads")
-      .send(buildSquadInput({ name: "Rowers" }))
-      .expect(201);
+    await createSquad(member, [], { name: "Rowers" });
 
     expect(await listSquads(member)).toMatchObject([
       { name: "6 AM crew", role: "member", memberCount: 2, latestActivity: null },
@@ -143,13 +140,14 @@ describe("the owner", () => {
     await owner.api.delete(`${squadPath}/members/${owner.userId}`).expect(204);
   });
 
-  test("is always a member after a transfer races the new owner's leave", async () => {
-    await Promise.all([
+  test("cannot transfer the squad to a member whose leave commits first", async () => {
+    const { status } = await sendDuringTransaction(
+      server.db,
+      (tx) => removeMember(tx, member.userId, squad.id, member.userId),
       owner.api.post(`${squadPath}/transfer`).send({ userId: member.userId }),
-      member.api.delete(`${squadPath}/members/${member.userId}`),
-    ]);
+    );
 
-    expect((await getSquad(owner)).members).toContainEqual(expect.objectContaining({ role: "owner" }));
+    expect(status).toBe(404);
   });
 });
 
@@ -158,6 +156,16 @@ describe("a member", () => {
     await member.api.delete(`${squadPath}/members/${member.userId}`).expect(204);
 
     expect((await getSquad(owner)).members).toMatchObject([{ userId: owner.userId }]);
+  });
+
+  test("cannot leave when a transfer to them commits first", async () => {
+    const { body } = await sendDuringTransaction(
+      server.db,
+      (tx) => transferSquad(tx, owner.userId, squad.id, member.userId),
+      member.api.delete(`${squadPath}/members/${member.userId}`),
+    );
+
+    expect(body.code).toBe("owner_cannot_leave");
   });
 
   test.each([

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { buildResultInput } from "../../../test/builders.ts";
 import { sendDuringTransaction } from "../../../test/locks.ts";
 import { createResult, createWorkout } from "../../../test/requests.ts";
-import { startTestServer } from "../../../test/testServer.ts";
+import { startTestServer, type TestUser } from "../../../test/testServer.ts";
 import * as resultCommands from "../results/commands.ts";
 import { deleteWorkout, updateWorkout } from "./commands.ts";
 
@@ -10,7 +10,7 @@ const server = await startTestServer();
 const author = await server.createUser();
 const otherUser = await server.createUser();
 
-async function createWorkoutLoggedBy(user: typeof author) {
+async function createWorkoutLoggedBy(user: TestUser) {
   const workout = await createWorkout(author, { movements: ["Row"] });
   const result = await createResult(user, workout.id, { timeS: 300 });
   return { workout, result, path: `/workouts/${workout.id}` };

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { formatOpenFoodFacts, formatTable, importFiles } from "../../../../test/foodDownloads.ts";
-import { createFood, findProduct, generateBarcode, searchFoods } from "../../../../test/foodRequests.ts";
+import { createFood, generateBarcode, getProduct, searchFoods } from "../../../../test/foodRequests.ts";
 import { startTestServer } from "../../../../test/testServer.ts";
 
 const server = await startTestServer();
@@ -76,7 +76,7 @@ describe("branded foods", () => {
 
     await importProduct({ gtin_upc: barcode, ...product });
 
-    expect(await findProduct(user, barcode)).toMatchObject(expectedFood);
+    expect(await getProduct(user, barcode)).toMatchObject(expectedFood);
   });
 
   test("removes a flavour that the description repeats", async () => {
@@ -84,7 +84,7 @@ describe("branded foods", () => {
 
     await importProduct({ gtin_upc: barcode }, AMOUNTS, { description: "SEA SALT CHIPS, SEA SALT" });
 
-    expect(await findProduct(user, barcode)).toMatchObject({ name: "Sea Salt Chips" });
+    expect(await getProduct(user, barcode)).toMatchObject({ name: "Sea Salt Chips" });
   });
 
   test.each([
@@ -96,22 +96,23 @@ describe("branded foods", () => {
 
     await importProduct({ gtin_upc: barcode }, { 1003: 0, 1004: 0, 1005: 0, ...energyAmounts });
 
-    expect(await findProduct(user, barcode)).toMatchObject({ nutrition: { kcal } });
+    expect(await getProduct(user, barcode)).toMatchObject({ nutrition: { kcal } });
   });
 
   test.each(["2020-01-01", "4/1/2020"])(
     "keeps the latest publication of a barcode over one of %s",
     async (date) => {
+      const barcode = generateBarcode();
       await importFiles(server.db, "usda-fdc", {
         "food.csv": formatTable([FOOD_ROW, { ...FOOD_ROW, fdc_id: 2, publication_date: date }]),
         "branded_food.csv": formatTable([
-          { ...PRODUCT_ROW, gtin_upc: "00036000291452" },
-          { ...PRODUCT_ROW, fdc_id: 2, gtin_upc: "036000291452" },
+          { ...PRODUCT_ROW, gtin_upc: `0${barcode}` },
+          { ...PRODUCT_ROW, fdc_id: 2, gtin_upc: barcode },
         ]),
         "food_nutrient.csv": formatNutrients(AMOUNTS, { ...AMOUNTS, 1008: 410 }),
       });
 
-      expect(await findProduct(user, "036000291452")).toMatchObject({ nutrition: { kcal: 400 } });
+      expect(await getProduct(user, barcode)).toMatchObject({ nutrition: { kcal: 400 } });
     },
   );
 
@@ -122,32 +123,32 @@ describe("branded foods", () => {
   });
 });
 
-describe("a shared barcode", () => {
-  test("passes from Open Food Facts to USDA under the same id", async () => {
+describe("a product with a shared barcode", () => {
+  test("is replaced by USDA under the id that it had from Open Food Facts", async () => {
     const barcode = generateBarcode();
     await importOpenFoodFacts(barcode);
-    const { id } = await findProduct(user, barcode);
+    const { id } = await getProduct(user, barcode);
 
     await importProduct({ gtin_upc: barcode });
 
-    expect(await findProduct(user, barcode)).toMatchObject({ id, publisher: "usda", name: "Test Bar" });
+    expect(await getProduct(user, barcode)).toMatchObject({ id, publisher: "usda", name: "Test Bar" });
   });
 
-  test("stays with USDA when Open Food Facts is imported later", async () => {
+  test("keeps USDA's values when Open Food Facts is imported later", async () => {
     const barcode = generateBarcode();
     await importProduct({ gtin_upc: barcode });
 
     await importOpenFoodFacts(barcode);
 
-    expect(await findProduct(user, barcode)).toMatchObject({ publisher: "usda" });
+    expect(await getProduct(user, barcode)).toMatchObject({ publisher: "usda" });
   });
 
-  test("stays with its contributor", async () => {
+  test("keeps its contributor's values when USDA is imported later", async () => {
     const food = await createFood(user, { barcode: generateBarcode() });
 
     await importProduct({ gtin_upc: food.barcode });
 
-    expect(await findProduct(user, food.barcode)).toEqual(food);
+    expect(await getProduct(user, food.barcode)).toEqual(food);
   });
 });
 

@@ -63,7 +63,7 @@ test("skips a name that was not saved as UTF-8", async () => {
   expect(report.skippedCounts).toEqual({ "text is not UTF-8": 1 });
 });
 
-test("finds its items again by menu_item_id", async () => {
+test("updates the item with the same menu_item_id", async () => {
   const row = buildRow();
   await importContent(formatTable([row]));
 
@@ -72,7 +72,7 @@ test("finds its items again by menu_item_id", async () => {
   expect(report.importedCounts).toEqual({ created: 0, updated: 1, unchanged: 0 });
 });
 
-test("points to the delimiter of a file with semicolons", async () => {
+test("names the expected delimiter for a file with semicolons", async () => {
   await expect(importContent(formatTable([buildRow()], ";", ""))).rejects.toThrow(
     /no column menu_item_id.*delimiter/,
   );

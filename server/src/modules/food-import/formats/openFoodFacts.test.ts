@@ -4,8 +4,8 @@ import { formatOpenFoodFacts, importFiles } from "../../../../test/foodDownloads
 import {
   createFood,
   createFoodEntry,
-  findProduct,
   generateBarcode,
+  getProduct,
   listFoodEntries,
 } from "../../../../test/foodRequests.ts";
 import { startTestServer } from "../../../../test/testServer.ts";
@@ -27,7 +27,11 @@ describe("reading a row", () => {
     ["an overlong name", { product_name: `a${"🍎".repeat(150)}` }, { name: `A${"🍎".repeat(99)}` }],
     ["several brands", { brands: "Alpha, Beta" }, { brand: "Alpha", publisher: "open_food_facts" }],
     ["a product sold by volume", { quantity: "1 L" }, { nutrition: { basis: "100ml" } }],
-    ["a weighed serving of it", { quantity: "1 L", serving_size: "14g" }, { nutrition: { basis: "100g" } }],
+    [
+      "a weighed serving of a product sold by volume",
+      { quantity: "1 L", serving_size: "14g" },
+      { nutrition: { basis: "100g" } },
+    ],
     [
       "a household serving",
       { serving_size: "32 g (2 Tbsp)", serving_quantity: 32 },
@@ -39,7 +43,7 @@ describe("reading a row", () => {
 
     await importRows({ code, ...row });
 
-    expect(await findProduct(user, code)).toMatchObject(expectedFood);
+    expect(await getProduct(user, code)).toMatchObject(expectedFood);
   });
 
   test.each([
@@ -82,21 +86,21 @@ describe("reading a file", () => {
     ],
     ["b.csv", "", /b\.csv is empty/],
     ["c.csv.gz", gzipSync(formatOpenFoodFacts({})).subarray(0, 40), /c\.csv\.gz cannot be read/],
-  ])("names the fault of %s", async (fileName, content, expectedMessage) => {
+  ])("names the cause when %s is invalid", async (fileName, content, expectedMessage) => {
     await expect(importFiles(server.db, "open-food-facts", { [fileName]: content })).rejects.toThrow(
       expectedMessage,
     );
   });
 
   test("keeps the first of two spellings of a barcode, also across batches", async () => {
-    const otherRows = Array.from({ length: 2100 }, (_, index) => ({ code: 3e12 + index }));
+    const otherRows = Array.from({ length: 2100 }, (_, index) => ({ code: 4e12 + index }));
 
     const report = await importRows({ code: "0042563008123", product_name: "First" }, ...otherRows, {
       code: "042563008123",
     });
 
     expect(report.skippedCounts).toEqual({ "duplicate or older version": 1 });
-    expect(await findProduct(user, "042563008123")).toMatchObject({ name: "First" });
+    expect(await getProduct(user, "042563008123")).toMatchObject({ name: "First" });
   });
 });
 
@@ -113,7 +117,7 @@ describe("importing again", () => {
   test("changes no saved entry", async () => {
     const code = generateBarcode();
     await importRows({ code });
-    const food = await findProduct(user, code);
+    const food = await getProduct(user, code);
     const entry = await createFoodEntry(user, { foodId: food.id, amount: { quantity: 50, unit: "g" } });
 
     await importRows({ code, product_name: "Renamed", "energy-kcal_100g": 120 });
@@ -127,6 +131,6 @@ describe("importing again", () => {
     const report = await importRows({ code: food.barcode });
 
     expect(report.skippedCounts).toEqual({ "barcode belongs to a contributed or USDA product": 1 });
-    expect(await findProduct(user, food.barcode)).toEqual(food);
+    expect(await getProduct(user, food.barcode)).toEqual(food);
   });
 });

@@ -20,16 +20,24 @@ function buildDownload(code: string, description: string, kcal: number) {
   };
 }
 
-test("reads ISO 8859-1 text and the usable portions", async () => {
+test("reads ISO 8859-1 text", async () => {
   await importFiles(server.db, "usda-sr-legacy", buildDownload("99001", "Socca, Niçoise", 200));
 
-  expect(await searchFoods(user, "socca nicoise")).toMatchObject([
-    {
-      name: "Socca, Niçoise",
-      nutrition: { basis: "100g", kcal: 200, proteinG: 1, fatG: 2, carbsG: 3 },
-      servings: [{ label: "1/2 cup", size: 85 }],
-    },
+  expect(await searchFoods(user, "socca nicoise")).toMatchObject([{ name: "Socca, Niçoise" }]);
+});
+
+test("reads the values per 100 g", async () => {
+  await importFiles(server.db, "usda-sr-legacy", buildDownload("99004", "Farinata", 200));
+
+  expect(await searchFoods(user, "farinata")).toMatchObject([
+    { nutrition: { basis: "100g", kcal: 200, proteinG: 1, fatG: 2, carbsG: 3 } },
   ]);
+});
+
+test("omits portions with an amount of 0 or a weight under 1 g", async () => {
+  await importFiles(server.db, "usda-sr-legacy", buildDownload("99005", "Panisse", 200));
+
+  expect(await searchFoods(user, "panisse")).toMatchObject([{ servings: [{ label: "1/2 cup", size: 85 }] }]);
 });
 
 test("imports a fat with 902 kcal at the limit of 900", async () => {

@@ -40,10 +40,12 @@ test.each([
   expect(food).toMatchObject({ name, brand, source });
 });
 
-test("lists a medium piece before a cup, without dimensions or plain ounces", () => {
-  const portions = ["cup, mashed", "oz", 'medium (7" long)'].map((unit) => ({ amount: 1, unit, grams: 100 }));
+test.each([
+  ["lists a medium piece before a cup", ["cup, mashed", "medium"], ["1 medium", "1 cup, mashed"]],
+  ["removes dimensions from a portion", ['medium (7" long)'], ["1 medium"]],
+  ["omits a portion of one ounce", ["oz", "slice"], ["1 slice"]],
+])("%s", (_title, units, expectedLabels) => {
+  const portions = units.map((unit) => ({ amount: 1, unit, grams: 100 }));
 
-  expect(convertRow({}, portions)).toMatchObject({
-    servings: [{ label: "1 medium" }, { label: "1 cup, mashed" }],
-  });
+  expect(convertRow({}, portions)).toMatchObject({ servings: expectedLabels.map((label) => ({ label })) });
 });

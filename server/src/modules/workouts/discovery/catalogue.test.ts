@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { startTestServer } from "../../../../test/testServer.ts";
-import { searchNames } from "../../../../test/workouts.ts";
+import { searchWorkoutNames } from "../../../../test/workouts.ts";
 
 const server = await startTestServer();
 const user = await server.createUser();
@@ -16,14 +16,14 @@ test.each([
   ["pullu", /^Max pull-ups$/],
   ["pull ups", /^Max pull-ups$/],
   ["t2b", /toes-to-bar/],
-])("%j leads the seeded catalogue with %s", async (q, expectedName) => {
-  expect((await searchNames(user, { q }))[0]).toMatch(expectedName);
+])("the first match of %j in the seeded catalogue is %s", async (q, expectedName) => {
+  expect((await searchWorkoutNames(user, { q }))[0]).toMatch(expectedName);
 });
 
 test("lists unlogged benchmarks in the catalogue's order without a query", async () => {
   const { body } = await user.api.get("/benchmarks").expect(200);
 
-  expect(await searchNames(user, { benchmark: true })).toEqual(
+  expect(await searchWorkoutNames(user, { benchmark: true })).toEqual(
     body.items.slice(0, 20).map((benchmark: { name: string }) => benchmark.name),
   );
 });

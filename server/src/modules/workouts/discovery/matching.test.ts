@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { createWorkout } from "../../../../test/requests.ts";
 import { startTestServer } from "../../../../test/testServer.ts";
-import { insertWorkouts, refreshWorkoutSearch, searchNames } from "../../../../test/workouts.ts";
+import { insertWorkouts, refreshWorkoutSearch, searchWorkoutNames } from "../../../../test/workouts.ts";
 import { workouts } from "../../../db/schema/workouts.ts";
 
 const server = await startTestServer();
@@ -37,15 +37,15 @@ describe("words", () => {
     ["утренний", "Утренний комплекс"],
     ["turfwar", "Turf war"],
   ])("%j finds only %s", async (q, name) => {
-    expect(await searchNames(user, { q })).toEqual([name]);
+    expect(await searchWorkoutNames(user, { q })).toEqual([name]);
   });
 
   test("finds every workout of a series before its number is complete", async () => {
-    expect((await searchNames(user, { q: "17." })).sort()).toEqual(["Open 17.1", "Open 17.2"]);
+    expect((await searchWorkoutNames(user, { q: "17." })).sort()).toEqual(["Open 17.1", "Open 17.2"]);
   });
 
   test("requires every word", async () => {
-    expect(await searchNames(user, { q: "fran murph" })).toEqual([]);
+    expect(await searchWorkoutNames(user, { q: "fran murph" })).toEqual([]);
   });
 
   test.each([
@@ -60,7 +60,7 @@ describe("words", () => {
     "#benchmark:true",
     "x ".repeat(50),
   ])("treats %j as text that matches nothing", async (q) => {
-    expect(await searchNames(user, { q })).toEqual([]);
+    expect(await searchWorkoutNames(user, { q })).toEqual([]);
   });
 });
 
@@ -79,7 +79,7 @@ describe("movements", () => {
     ["kb swings", ["Turf war"]],
     ["C&J", ["Zoë’s Crème brûlée"]],
   ])("%j finds %j", async (q, names) => {
-    expect((await searchNames(user, { q })).sort()).toEqual(names);
+    expect((await searchWorkoutNames(user, { q })).sort()).toEqual(names);
   });
 });
 
@@ -92,23 +92,23 @@ describe("typos", () => {
     ["thurster", "Fran"],
     ["opne 17.2", "Open 17.2"],
     ["wffort", "100% effort"],
-  ])("%j leads with %s", async (q, name) => {
-    expect((await searchNames(user, { q }))[0]).toBe(name);
+  ])("the first match of %j is %s", async (q, name) => {
+    expect((await searchWorkoutNames(user, { q }))[0]).toBe(name);
   });
 
   test("does not correct a number", async () => {
-    expect(await searchNames(user, { q: "17.3" })).toEqual([]);
+    expect(await searchWorkoutNames(user, { q: "17.3" })).toEqual([]);
   });
 
   test("does not correct a known word that a filter excludes", async () => {
-    expect(await searchNames(user, { q: "turf", benchmark: true })).toEqual([]);
+    expect(await searchWorkoutNames(user, { q: "turf", benchmark: true })).toEqual([]);
   });
 
   test("corrects against the caller's new private workout", async () => {
     const author = await server.createUser();
     await createWorkout(author, { name: "Hullabaloo", visibility: "private" });
 
-    expect(await searchNames(author, { q: "hulabaloo" })).toEqual(["Hullabaloo"]);
+    expect(await searchWorkoutNames(author, { q: "hulabaloo" })).toEqual(["Hullabaloo"]);
   });
 });
 
@@ -130,11 +130,11 @@ describe("filters", () => {
     [{ benchmark: true, type: "time", movement: "Pull-up", duration: "over-20" }, ["Murph"]],
     [{ q: "fran", benchmark: "", type: "", movement: "", duration: "", page: "" }, ["Fran"]],
   ])("%j selects %j", async (query, names) => {
-    expect((await searchNames(user, query)).sort()).toEqual(names);
+    expect((await searchWorkoutNames(user, query)).sort()).toEqual(names);
   });
 
   test("lists every public workout without a query or a filter", async () => {
-    expect(await searchNames(user, {})).toHaveLength(9);
+    expect(await searchWorkoutNames(user, {})).toHaveLength(9);
   });
 });
 

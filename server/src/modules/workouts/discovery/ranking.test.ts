@@ -1,11 +1,12 @@
-import { describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { createWorkout } from "../../../../test/requests.ts";
-import { startTestServer, type TestUser } from "../../../../test/testServer.ts";
+import { startTestServer } from "../../../../test/testServer.ts";
 import {
+  createResultsByNewUsers,
+  insertWorkout,
   insertWorkouts,
-  logByNewUsers,
   refreshWorkoutSearch,
-  searchNames,
+  searchWorkoutNames,
 } from "../../../../test/workouts.ts";
 import { workouts } from "../../../db/schema/workouts.ts";
 import { seedDatabase } from "../../../seed.ts";
@@ -14,10 +15,15 @@ const server = await startTestServer();
 const user = await server.createUser();
 const otherUser = await server.createUser();
 
-async function searchIdPages(searcher: TestUser, q: string) {
+beforeEach(async () => {
+  await server.db.delete(workouts);
+  await refreshWorkoutSearch(server);
+});
+
+async function searchIdPages(q: string) {
   const pages: string[][] = [];
   for (let page = 1; page !== null;) {
-    const { body } = await searcher.api.get("/workouts").query({ q, page }).expect(200);
+    const { body } = await user.api.get("/workouts").query({ q, page }).expect(200);
     pages.push(body.items.map((workout: { id: string }) => workout.id));
     page = body.nextPage;
   }
@@ -27,14 +33,18 @@ async function searchIdPages(searcher: TestUser, q: string) {
 describe("order", () => {
   test("ranks an exact name, benchmarks, own workouts, popular ones and the rest", async () => {
     await createWorkout(otherUser, { name: "Quartz" });
-    await insertWorkouts(server, [{ name: "Quartz benchmark", isBenchmark: true }]);
+    await insertWorkout(server, { name: "Quartz benchmark", isBenchmark: true });
     await createWorkout(user, { name: "Quartz own" });
-    await logByNewUsers(server, (await createWorkout(otherUser, { name: "Quartz by three" })).id, 3);
-    await logByNewUsers(server, (await createWorkout(otherUser, { name: "Quartz by two" })).id, 2);
+    await createResultsByNewUsers(
+      server,
+      (await createWorkout(otherUser, { name: "Quartz by three" })).id,
+      3,
+    );
+    await createResultsByNewUsers(server, (await createWorkout(otherUser, { name: "Quartz by two" })).id, 2);
     await createWorkout(otherUser, { name: "Quartz unused" });
     await refreshWorkoutSearch(server);
 
-    expect(await searchNames(user, { q: "quartz" })).toEqual([
+    expect(await searchWorkoutNames(user, { q: "quartz" })).toEqual([
       "Quartz",
       "Quartz benchmark",
       "Quartz own",
@@ -45,18 +55,18 @@ describe("order", () => {
   });
 
   test("ranks a benchmark above a community workout of the same name", async () => {
-    const [benchmark] = await insertWorkouts(server, [{ name: "Basalt", isBenchmark: true }]);
+    const benchmark = await insertWorkout(server, { name: "Basalt", isBenchmark: true });
     const copy = await createWorkout(user, { name: "Basalt" });
     await refreshWorkoutSearch(server);
 
-    expect(await searchIdPages(user, "basalt")).toEqual([[benchmark?.id, copy.id]]);
+    expect(await searchIdPages("basalt")).toEqual([[benchmark.id, copy.id]]);
   });
 
   test("ranks a match in the name above a match in the movements", async () => {
     await createWorkout(user, { name: "Zercher day" });
     await createWorkout(user, { name: "Leg day", movements: ["Zercher squat"] });
 
-    expect(await searchNames(user, { q: "zercher" })).toEqual(["Zercher day", "Leg day"]);
+    expect(await searchWorkoutNames(user, { q: "zercher" })).toEqual(["Zercher day", "Leg day"]);
   });
 
   test("keeps a benchmark on the first page when many community workouts have the exact name", async () => {
@@ -66,7 +76,7 @@ describe("order", () => {
     ]);
     await refreshWorkoutSearch(server);
 
-    expect(await searchNames(user, { q: "gneiss" })).toContain("Gneiss benchmark");
+    expect(await searchWorkoutNames(user, { q: "gneiss" })).toContain("Gneiss benchmark");
   });
 });
 
@@ -74,27 +84,27 @@ describe("freshness and visibility", () => {
   test("finds a new public workout at once for its author and for others", async () => {
     await createWorkout(user, { name: "Sunday obsidian" });
 
-    expect(await searchNames(user, { q: "obsid" })).toEqual(["Sunday obsidian"]);
-    expect(await searchNames(otherUser, { q: "obsid" })).toEqual(["Sunday obsidian"]);
+    expect(await searchWorkoutNames(user, { q: "obsid" })).toEqual(["Sunday obsidian"]);
+    expect(await searchWorkoutNames(otherUser, { q: "obsid" })).toEqual(["Sunday obsidian"]);
   });
 
   test("finds a private workout for its author alone", async () => {
     await createWorkout(user, { name: "Feldspar", visibility: "private" });
     await refreshWorkoutSearch(server);
 
-    expect(await searchNames(user, { q: "feldspar" })).toEqual(["Feldspar"]);
-    expect(await searchNames(otherUser, { q: "feldspar" })).toEqual([]);
+    expect(await searchWorkoutNames(user, { q: "feldspar" })).toEqual(["Feldspar"]);
+    expect(await searchWorkoutNames(otherUser, { q: "feldspar" })).toEqual([]);
   });
 
   test("finds a popular workout only by its new name after a rename", async () => {
     const workout = await createWorkout(user, { name: "Dolomite" });
-    await logByNewUsers(server, workout.id, 2);
+    await createResultsByNewUsers(server, workout.id, 2);
     await refreshWorkoutSearch(server);
 
     await user.api.patch(`/workouts/${workout.id}`).send({ name: "Travertine" }).expect(200);
 
-    expect(await searchNames(otherUser, { q: "dolomite" })).toEqual([]);
-    expect(await searchNames(otherUser, { q: "travertine" })).toEqual(["Travertine"]);
+    expect(await searchWorkoutNames(otherUser, { q: "dolomite" })).toEqual([]);
+    expect(await searchWorkoutNames(otherUser, { q: "travertine" })).toEqual(["Travertine"]);
   });
 
   test("does not find a deleted workout", async () => {
@@ -103,15 +113,15 @@ describe("freshness and visibility", () => {
 
     await user.api.delete(`/workouts/${workout.id}`).expect(204);
 
-    expect(await searchNames(user, { q: "pumice" })).toEqual([]);
+    expect(await searchWorkoutNames(user, { q: "pumice" })).toEqual([]);
   });
 
-  test("forgives a typo in a benchmark's name right after seeding", async () => {
-    await insertWorkouts(server, [{ name: "Malachite", isBenchmark: true }]);
+  test("corrects a typo in a benchmark's name right after seeding", async () => {
+    await insertWorkout(server, { name: "Malachite", isBenchmark: true });
 
     await seedDatabase(server.db);
 
-    expect(await searchNames(user, { q: "malakite" })).toEqual(["Malachite"]);
+    expect(await searchWorkoutNames(user, { q: "malakite" })).toEqual(["Malachite"]);
   });
 });
 
@@ -122,11 +132,10 @@ describe("paging", () => {
       Array.from({ length: 20 }, () => ({ name: "Marble run" })),
     );
 
-    expect((await searchIdPages(user, "marble")).map((ids) => ids.length)).toEqual([20]);
+    expect((await searchIdPages("marble")).map((ids) => ids.length)).toEqual([20]);
   });
 
   test.each(["granite", "granitte"])("returns each match of %j once across the ranks", async (q) => {
-    await server.db.delete(workouts);
     const inserted = await insertWorkouts(
       server,
       [
@@ -138,23 +147,27 @@ describe("paging", () => {
     );
     await refreshWorkoutSearch(server);
 
-    const pages = await searchIdPages(user, q);
+    const pages = await searchIdPages(q);
 
     expect(pages.map((ids) => ids.length)).toEqual([20, 20, 20, 8]);
     expect(pages.flat().sort()).toEqual(inserted.map((workout) => workout.id).sort());
   });
 });
 
-test("finds an old workout by a prefix and by a filter behind thousands of newer ones", async () => {
-  await insertWorkouts(server, [
-    { name: "Old serpentine", movements: ["Sots press"], createdAt: new Date(0) },
-  ]);
-  await insertWorkouts(
-    server,
-    Array.from({ length: 5001 }, () => ({ name: "Newer" })),
-  );
-  await refreshWorkoutSearch(server);
+test.each([{ q: "old serpen" }, { movement: "Sots press" }])(
+  "%j finds a workout that is older than the 5,000 newest",
+  async (query) => {
+    await insertWorkout(server, {
+      name: "Old serpentine",
+      movements: ["Sots press"],
+      createdAt: new Date(0),
+    });
+    await insertWorkouts(
+      server,
+      Array.from({ length: 5001 }, () => ({ name: "Newer" })),
+    );
+    await refreshWorkoutSearch(server);
 
-  expect(await searchNames(user, { q: "old serpen" })).toEqual(["Old serpentine"]);
-  expect(await searchNames(user, { movement: "Sots press" })).toEqual(["Old serpentine"]);
-});
+    expect(await searchWorkoutNames(user, query)).toEqual(["Old serpentine"]);
+  },
+);

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { buildProfileInput } from "../../../test/builders.ts";
+import { getJson, saveProfile } from "../../../test/requests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
 import { getCurrentYear } from "./schemas.ts";
 
@@ -41,6 +42,14 @@ test.each([
 
   expect(Object.keys(body.fieldErrors)).toEqual([field]);
   await user.api.get("/me").expect(200, { userId: user.userId, profile: null });
+});
+
+test("clears the targets that a later save omits", async () => {
+  const user = await server.createUser({ kcalTarget: 2400, proteinGTarget: 160 });
+
+  await saveProfile(user, { kcalTarget: 2200 });
+
+  expect((await getJson(user, "/me")).profile).toMatchObject({ kcalTarget: 2200, proteinGTarget: null });
 });
 
 test("does not let a user set their fitness level", async () => {
