@@ -45,5 +45,5 @@ export const editor = {
   scoringLocked: "Scoring is locked because you have logged a result.",
   workoutLocked: "Other athletes have logged this workout, so only its name can change.",
   notAuthorTitle: "This workout isn't yours to edit",
-  notAuthorMessage: "Make your own copy and change anything in it.",
+  notAuthorMessage: "Duplicate it to make your own version.",
 };

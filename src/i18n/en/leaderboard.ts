@@ -58,6 +58,7 @@ export const leaderboard = {
     male_other: "{{total}} men",
   },
   private: {
+    action: "Edit workout",
     message: "Only you can see this workout and its results. Make it public to compare scores.",
     title: "Private workouts have no leaderboard",
   },
@@ -73,7 +74,7 @@ export const leaderboard = {
     empty: "No {{group}} ranked yet. Be the first.",
     missingUsers_one: "Needs {{count}} more athlete for a percentile",
     missingUsers_other: "Needs {{count}} more athletes for a percentile",
-    offline: "Your rank shows when you're back online",
+    offline: "Your rank needs a connection",
     ranked: "#{{rank}} of {{pool}}",
     unknown: "See where you stand",
     unranked: "Log a result to rank among {{pool}}",
@@ -82,6 +83,4 @@ export const leaderboard = {
     message: "It's saved on this phone, and uploads as soon as you're online.",
     title: "Opens once this workout has synced",
   },
-  userCount_one: "{{total}} athlete",
-  userCount_other: "{{total}} athletes",
 };

@@ -47,4 +47,6 @@ export const training = {
   setGroup: "{{setCount}}×{{reps}} at {{value}} {{unit}}",
   sexGroup: { female: "women", male: "men" },
   timeCap: "time cap {{time}}",
+  userCount_one: "{{total}} athlete",
+  userCount_other: "{{total}} athletes",
 };

@@ -15,8 +15,6 @@ export const workouts = {
     popular: "Popular in the community",
   },
   sectionEmpty: "Nothing here yet",
-  athleteCount_one: "{{total}} athlete",
-  athleteCount_other: "{{total}} athletes",
   filters: {
     type: "Type",
     anyType: "Any type",
@@ -57,6 +55,7 @@ export const workouts = {
   noResultsMessage: "Your first score sets the record to beat.",
   percentages: {
     title: "Percentages",
+    summary: "Plates for 50–100% of {{value}} {{unit}}",
     bar: "Barbell",
     barOption: "{{weight}} {{unit}} bar",
     plates: "Plates per side",
@@ -79,6 +78,6 @@ export const workouts = {
     messageUnknown: "All your results on it will be deleted too. This can't be undone.",
   },
   goneTitle: "This workout is gone",
-  goneMessage: "It was deleted, or is no longer shared with you.",
+  goneMessage: "It was deleted or made private.",
   goneAction: "Make my own copy",
 };

@@ -20,14 +20,11 @@ function getQueuedResultDelta(items: QueueItem[], workoutId: string): number {
  * Who has results on a workout, with the user's pending results counted. Without the server's answer (while loading,
  * offline, or for a pending workout) it reports what the device holds, and the server checks the change on replay.
  */
-export function useWorkoutUsage(
-  workoutId: string,
-  { isEnabled = true }: { isEnabled?: boolean } = {},
-): WorkoutUsage & { isLoading: boolean } {
+export function useWorkoutUsage(workoutId: string, { isEnabled }: { isEnabled: boolean }): WorkoutUsage {
   const isUnsynced = useIsUnsynced(workoutId);
   const queuedResultDelta = useQueueState(({ items }) => getQueuedResultDelta(items, workoutId));
   const deviceResultCount = useWorkoutResults(workoutId).rows.length;
-  const { data, isLoading } = useQuery({
+  const { data } = useQuery({
     ...STORED_QUERY,
     queryKey: ["workout", "usage", workoutId],
     queryFn: ({ signal }) => readBody(getWorkoutUsage({ path: { id: workoutId }, signal })),
@@ -36,6 +33,5 @@ export function useWorkoutUsage(
   return {
     ownResultCount: Math.max((data?.ownResultCount ?? 0) + queuedResultDelta, deviceResultCount),
     hasOtherUserResults: data?.hasOtherUserResults ?? false,
-    isLoading,
   };
 }

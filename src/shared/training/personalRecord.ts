@@ -1,5 +1,6 @@
 import type { Result, Score, Scoring, Workout } from "@/services/api/generated";
 import type { SyncedRow } from "@/services/sync/rows";
+import { compareIsoDates } from "@/utils/compareIsoDates";
 
 // The server decides the PR. These functions predict its decision for results that it has not received yet.
 
@@ -32,7 +33,8 @@ export function isScoreRanked(score: Score, { scoring, maxRankedScoreNorm }: Ran
 /** Negative when `first` was performed before `second`. */
 export function compareAttemptDates(first: Attempt, second: Attempt): number {
   return (
-    first.performedOn.localeCompare(second.performedOn) || first.createdAt.localeCompare(second.createdAt)
+    compareIsoDates(first.performedOn, second.performedOn) ||
+    compareIsoDates(first.createdAt, second.createdAt)
   );
 }
 

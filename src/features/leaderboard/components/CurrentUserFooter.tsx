@@ -7,8 +7,10 @@ import { Button } from "@/shared/components/Button";
 import { Footer } from "@/shared/components/Footer";
 import { ListRow } from "@/shared/components/ListRow";
 import { Text } from "@/shared/components/Text";
+import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { radius } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
+import { formatDivision } from "@/shared/training/formatDivision";
 import { ScoreFigure } from "@/shared/training/ScoreFigure";
 import { formatNumber } from "@/utils/numbers";
 import { describeRow } from "../helpers/describeRow";
@@ -22,6 +24,45 @@ interface CurrentUserFooterProps {
   style: StyleProp<ViewStyle>;
 }
 
+function PinnedRow({
+  row,
+  workout,
+  today,
+}: {
+  row: CurrentUserRow;
+  workout: Workout;
+  today: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const score = <ScoreFigure score={row} workout={workout} color="accent" />;
+  if (row.rank === null) {
+    return (
+      <ListRow
+        title={t("common.you")}
+        subtitle={t("leaderboard.currentUser.outsideFilter")}
+        trailing={score}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={t("common.you")}
+      subtitle={isNarrow ? formatDivision(row.rx) : describeRow(row, today)}
+      leading={
+        <Text
+          variant={row.rank < MIN_LONG_RANK ? "score" : "scoreSmall"}
+          color="accent"
+          maxFontSizeMultiplier={1.2}
+        >
+          {t("leaderboard.rank", { rank: formatNumber(row.rank) })}
+        </Text>
+      }
+      trailing={score}
+    />
+  );
+}
+
 /** Pins the user's own row below the list, or the button that would add it. */
 export function CurrentUserFooter({ row, workout, today, style }: CurrentUserFooterProps): ReactElement {
   const { t } = useTranslation();
@@ -31,20 +72,7 @@ export function CurrentUserFooter({ row, workout, today, style }: CurrentUserFoo
     <Footer role="region" aria-label={t("leaderboard.currentUser.label")}>
       {row ? (
         <View style={[styles.row, style]}>
-          <ListRow
-            title={t("common.you")}
-            subtitle={
-              row.rank === null ? t("leaderboard.currentUser.outsideFilter") : describeRow(row, today)
-            }
-            leading={
-              row.rank !== null && (
-                <Text variant={row.rank < MIN_LONG_RANK ? "score" : "scoreSmall"} color="accent">
-                  {t("leaderboard.rank", { rank: formatNumber(row.rank) })}
-                </Text>
-              )
-            }
-            trailing={<ScoreFigure score={row} workout={workout} color="accent" />}
-          />
+          <PinnedRow row={row} workout={workout} today={today} />
         </View>
       ) : (
         <>

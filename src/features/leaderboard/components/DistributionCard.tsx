@@ -61,7 +61,7 @@ export function DistributionCard({
 }: ChartProps & { leaderboard: Leaderboard }): ReactElement {
   const { t } = useTranslation();
   const { userCount, currentUserRow } = leaderboard;
-  const beatenPercent = query.data?.beatenPercent ?? null;
+  const beatenPercent = Math.floor(query.data?.beatenPercent ?? 0);
 
   function getTitle(): string {
     if (userCount === 1) {
@@ -69,9 +69,9 @@ export function DistributionCard({
         currentUserRow?.rank === 1 ? "leaderboard.single.currentUser" : "leaderboard.single.otherUser",
       );
     }
-    return beatenPercent === null
+    return beatenPercent === 0
       ? t("leaderboard.distribution.title")
-      : t("leaderboard.distribution.beaten", { percent: Math.floor(beatenPercent) });
+      : t("leaderboard.distribution.beaten", { percent: beatenPercent });
   }
 
   return (
@@ -80,7 +80,7 @@ export function DistributionCard({
         <Row isWrapping justify="space-between" align="baseline">
           <Text variant="rowTitle">{getTitle()}</Text>
           <Text variant="caption" color="onSurfaceVariant">
-            {t("leaderboard.userCount", { count: userCount, total: formatNumber(userCount) })}
+            {t("training.userCount", { count: userCount, total: formatNumber(userCount) })}
           </Text>
         </Row>
         {userCount === 1 ? (

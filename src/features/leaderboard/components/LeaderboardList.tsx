@@ -11,7 +11,7 @@ import { SectionList } from "@/shared/components/SectionList";
 import { Column } from "@/shared/components/Stack";
 import { useToday } from "@/shared/hooks/useToday";
 import { spacing } from "@/shared/theme/tokens";
-import { createSelection, toFilter } from "../helpers/selection";
+import { buildFilter, createSelection } from "../helpers/selection";
 import { CurrentUserFooter } from "./CurrentUserFooter";
 import { DistributionCard, DistributionSkeleton } from "./DistributionCard";
 import { NoRankingsState, NoSquadState } from "./LeaderboardEmptyStates";
@@ -28,7 +28,7 @@ export function LeaderboardList({ workout, initialSquadId }: LeaderboardListProp
   const today = useToday();
   const squads = useSquads();
   const [selection, setSelection] = useState(() => createSelection(profile.sex, initialSquadId));
-  const filter = toFilter(selection, squads.data ?? []);
+  const filter = buildFilter(selection, squads.data ?? []);
   const leaderboard = useLeaderboard(workout.id, filter);
   const distribution = useDistribution(workout.id, filter);
 

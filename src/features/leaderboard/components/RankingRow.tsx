@@ -64,7 +64,7 @@ export function RankingRow({ row, workout, today, isCurrentUser }: RankingRowPro
 
 const useStyles = createThemedStyles((colors) => ({
   currentUser: { backgroundColor: colors.accentContainer },
-  rank: { minWidth: RANK_SIZE, height: RANK_SIZE, alignItems: "center", justifyContent: "center" },
+  rank: { minWidth: RANK_SIZE, minHeight: RANK_SIZE, alignItems: "center", justifyContent: "center" },
   topRank: { borderRadius: radius.tag, backgroundColor: colors.primary },
   currentUserTopRank: { backgroundColor: colors.accent },
 }));

@@ -33,7 +33,7 @@ export function RecordCelebration({ record, details }: Required<Announcement>): 
         <Text variant="score" color="accent">
           {record.title}
         </Text>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={3}>
           {record.subtitle}
         </Text>
         {details !== "" && (

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { fillField, pressButton } from "@test/actions";
-import { buildResult, buildWorkout, SAMPLE_USER_ID } from "@test/builders";
+import { buildFitness, buildResult, buildWorkout, SAMPLE_USER_ID } from "@test/builders";
 import { mockApi, reconnectServer } from "@test/mockApi";
 import { renderApp } from "@test/renderApp";
 import * as Haptics from "expo-haptics";
@@ -38,6 +38,20 @@ test("plays a haptic for a PR", async () => {
   await logResult();
 
   await waitFor(() => expect(playImpact).toHaveBeenCalledTimes(1));
+});
+
+test("ends the celebration when its result is corrected", async () => {
+  mockApi.store.derivedResultFields = { isPr: true };
+  await logResult();
+  await screen.findByText("New PR");
+  mockApi.stubs.getFitness = () => buildFitness({}, { fitnessLevel: 50 });
+
+  await pressButton("Today");
+  await fillField("Time", "1422");
+  await pressButton("Save");
+
+  await screen.findByText("Level 50 unlocked");
+  expect(screen.queryByText("New PR")).toBeNull();
 });
 
 test("shows a plain toast for a result that is no PR", async () => {

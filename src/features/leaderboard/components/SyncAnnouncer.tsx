@@ -14,9 +14,9 @@ export function SyncAnnouncer(): ReactNode {
 
   useSyncOutcome((outcome) => {
     const { record, details } = buildAnnouncement(outcome, profile);
-    if (record) {
-      setCelebration({ record, details });
-    } else if (details !== "") {
+    // An outcome without a PR ends the celebration, since it may have corrected the celebrated score.
+    setCelebration(record && { record, details });
+    if (!record && details !== "") {
       showToast({ icon: "podium-outline", message: details });
     }
   });

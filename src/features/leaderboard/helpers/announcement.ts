@@ -29,13 +29,10 @@ function describeResults(results: Result[], { sex }: Profile): string | undefine
   if (results.length > 1) {
     return t("leaderboard.announcement.syncedCount", { total: results.length });
   }
-  const percentile = results[0]?.percentile ?? null;
-  return percentile === null
+  const percent = Math.floor(results[0]?.percentile ?? 0);
+  return percent === 0
     ? undefined
-    : t("leaderboard.announcement.beaten", {
-        percent: Math.floor(percentile),
-        group: t(`training.sexGroup.${sex}`),
-      });
+    : t("leaderboard.announcement.beaten", { percent, group: t(`training.sexGroup.${sex}`) });
 }
 
 function describeRecords(results: Result[], { units }: Profile): Announcement["record"] {
@@ -48,7 +45,7 @@ function describeRecords(results: Result[], { units }: Profile): Announcement["r
     ? undefined
     : {
         title: t("leaderboard.announcement.record", { count: records.size }),
-        subtitle: descriptions.join(", "),
+        subtitle: descriptions.join("\n"),
       };
 }
 

@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import type { Distribution, DistributionBucket, Score } from "@/services/api/generated";
+import { formatDivision } from "@/shared/training/formatDivision";
 import { groupConsecutive } from "@/utils/groupConsecutive";
 
 /** A division with a smaller share of the buckets has room for its name only. */
@@ -36,7 +37,7 @@ function describeBucket(
   const worst = formatScore(worstScore);
   const best = formatScore(bestScore);
   const range = worst === best ? best : t("leaderboard.distribution.range", { worst, best });
-  return `${range} ${t(rx ? "training.rx" : "training.scaled")}`;
+  return `${range} ${formatDivision(rx)}`;
 }
 
 function getAxisLabels(
@@ -50,7 +51,7 @@ function getAxisLabels(
   if (!firstBucket || !middleBucket || !lastBucket) {
     return [];
   }
-  const name = t(firstBucket.rx ? "training.rx" : "training.scaled");
+  const name = formatDivision(firstBucket.rx);
   if (buckets.length / allBuckets.length < MIN_SHARE_FOR_SCORE_LABELS) {
     return [name];
   }

@@ -39,7 +39,7 @@ export function findSelectedSquad({ squadId }: Selection, squads: SquadSummary[]
 }
 
 /** Returns undefined for the squad scope without a squad. */
-export function toFilter(selection: Selection, squads: SquadSummary[]): LeaderboardFilter | undefined {
+export function buildFilter(selection: Selection, squads: SquadSummary[]): LeaderboardFilter | undefined {
   const { scope, sexByScope, age, isRxOnly } = selection;
   const filter = { scope, sex: sexByScope[scope], age, rx: isRxOnly || undefined };
   if (scope === "world") {

@@ -108,7 +108,7 @@ describe("filters", () => {
   });
 });
 
-describe("own row", () => {
+describe("current user's row", () => {
   test("pins the exact rank of a user who is beyond the loaded pages", async () => {
     stubCurrentUserRow({ rank: 412_907 });
 
@@ -145,6 +145,15 @@ describe("distribution", () => {
     expect(await screen.findByText("You beat 99%")).toBeVisible();
   });
 
+  test("names no beaten share below one percent", async () => {
+    mockApi.store.distribution = { ...SAMPLE_DISTRIBUTION, currentUserBucketIndex: 0, beatenPercent: 0.4 };
+
+    await renderApp({ url });
+
+    await screen.findByRole("img", { name: /^Chart of all scores/ });
+    expect(screen.getByText("How athletes scored")).toBeVisible();
+  });
+
   test("replaces the chart with a message for a single user", async () => {
     mockApi.store.leaderboardRows = [buildLeaderboardRow(1, { userId: SAMPLE_USER_ID })];
 
@@ -171,6 +180,15 @@ describe("unavailable leaderboard", () => {
 
     expect(await screen.findByText("Private workouts have no leaderboard")).toBeVisible();
     expect(getRequests("getLeaderboard")).toEqual([]);
+  });
+
+  test("leads from a private workout to its editor", async () => {
+    mockApi.store.workouts.update(workout.id, { visibility: "private" });
+    await renderApp({ url });
+
+    await pressButton("Edit workout");
+
+    expect(await screen.findByRole("radio", { name: "Public" })).toBeVisible();
   });
 
   test("loads on Retry after it was offline", async () => {

@@ -7,7 +7,6 @@ import { ListRow } from "@/shared/components/ListRow";
 import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { SyncMark } from "@/shared/sync/SyncMark";
 import { describeResult } from "@/shared/training/describeResult";
-import { PrTag } from "@/shared/training/PrTag";
 import { ScoreFigure } from "@/shared/training/ScoreFigure";
 import { WorkoutIcon } from "@/shared/training/WorkoutIcon";
 
@@ -18,10 +17,9 @@ export function LogRow({ result }: { result: SyncedRow<Result> }): ReactElement 
   return (
     <ListRow
       title={result.workout.name}
-      tag={result.isPr && <PrTag />}
       subtitle={result.syncStatus ? <SyncMark status={result.syncStatus} /> : describeResult(result, sex)}
       leading={!isNarrow && <WorkoutIcon scoring={result.workout.scoring} />}
-      trailing={<ScoreFigure score={result} workout={result.workout} />}
+      trailing={<ScoreFigure isStacked score={result} workout={result.workout} isPr={result.isPr} />}
       onPress={() => router.push(`/workout/${result.workoutId}`)}
     />
   );

@@ -16,7 +16,8 @@ interface LogSummaryCardProps {
   fitnessLevel: number | null;
   /** How many more scored domains a fitness level needs. */
   missingDomainCount: number;
-  trainingDates: Set<string>;
+  /** Undefined until the results have loaded. */
+  trainingDates: Set<string> | undefined;
   today: string;
 }
 
@@ -30,7 +31,7 @@ export function LogSummaryCard({
   const router = useRouter();
   const styles = useStyles();
   const weekDates = getWeekDates(today);
-  const trainingDayCount = weekDates.filter((date) => trainingDates.has(date)).length;
+  const weekTrainingDates = weekDates.filter((date) => trainingDates?.has(date));
 
   return (
     <Touchable accessibilityHint={t("log.openProfile")} onPress={() => router.navigate("/profile")}>
@@ -40,9 +41,11 @@ export function LogSummaryCard({
           <Column isFlexible gap="sm">
             <Row isWrapping justify="space-between" align="baseline">
               <Text variant="label">{t("training.fitnessLevel")}</Text>
-              <Text variant="caption" color="onSurfaceVariant">
-                {t("log.trainingDays", { count: trainingDayCount })}
-              </Text>
+              {trainingDates && (
+                <Text variant="caption" color="onSurfaceVariant">
+                  {t("log.trainingDays", { count: weekTrainingDates.length })}
+                </Text>
+              )}
             </Row>
             <Row aria-hidden gap="xs">
               {weekDates.map((date) => (
@@ -51,12 +54,12 @@ export function LogSummaryCard({
                   style={[
                     styles.day,
                     date === today && styles.today,
-                    trainingDates.has(date) && styles.trainingDay,
+                    weekTrainingDates.includes(date) && styles.trainingDay,
                   ]}
                 >
                   <Text
                     variant="tag"
-                    color={trainingDates.has(date) ? "onPrimary" : "onSurfaceVariant"}
+                    color={weekTrainingDates.includes(date) ? "onPrimary" : "onSurfaceVariant"}
                     maxFontSizeMultiplier={1.2}
                   >
                     {formatDate(date, "weekdayInitial")}
@@ -82,7 +85,7 @@ export function LogSummaryCard({
 const useStyles = createThemedStyles((colors) => ({
   day: {
     flex: 1,
-    height: 30,
+    minHeight: 30,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.tag,

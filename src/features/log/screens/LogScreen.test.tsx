@@ -23,6 +23,15 @@ test("says what would unlock a missing fitness level", async () => {
   expect(await screen.findByText("Log benchmarks in 3 more domains to unlock your level")).toBeVisible();
 });
 
+test("counts no training days while the results are unknown", async () => {
+  mockApi.faults = [{ operationId: "listResults", drop: "request" }];
+
+  await renderApp();
+
+  await screen.findByRole("button", { name: "Retry" });
+  expect(screen.queryByText(/this week$/)).toBeNull();
+});
+
 test("opens Profile from the summary card", async () => {
   await renderApp();
 

@@ -38,7 +38,7 @@ export function LogScreen(): ReactElement {
           <LogSummaryCard
             fitnessLevel={(fitness.data ?? profile).fitnessLevel}
             missingDomainCount={fitness.data?.missingDomainCount ?? 0}
-            trainingDates={new Set(days.map((day) => day.key))}
+            trainingDates={query.data && new Set(days.map((day) => day.key))}
             today={today}
           />
         }

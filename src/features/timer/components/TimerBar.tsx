@@ -72,5 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     gap: spacing.md,
     paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
   },
 }));

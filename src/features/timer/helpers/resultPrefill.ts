@@ -1,12 +1,10 @@
 import { t } from "i18next";
 import type { Workout } from "@/services/api/generated";
 import { zResultInput } from "@/services/api/generated/zod.gen";
+import type { ResultPrefill } from "@/shared/training/resultPrefill";
 import { formatDuration } from "@/utils/duration";
 import { getElapsedSeconds, getSplits, type TimerRun } from "./timerRun";
 import { getStatus, hasIntervals, type TimerStatus } from "./timerStatus";
-
-/** Route parameters of Result Entry. */
-type ResultPrefill = Partial<Record<"timeS" | "rounds" | "isCapped" | "notes", string>>;
 
 function getTimePrefill(
   { timeCapS }: Workout,

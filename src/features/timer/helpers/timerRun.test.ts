@@ -42,11 +42,11 @@ describe("elapsed time", () => {
     expect(getElapsedSeconds(buildRun(FOR_TIME), getClockMs(3750.9))).toBe(3750);
   });
 
-  test("stands still while paused", () => {
+  test("is constant while paused", () => {
     expect(getElapsedSeconds(pauseRun(buildRun(FOR_TIME), getClockMs(30)), getClockMs(500))).toBe(30);
   });
 
-  test("leaves out a pause", () => {
+  test("excludes a pause", () => {
     const run = resumeRun(pauseRun(buildRun(FOR_TIME), getClockMs(30.5)), getClockMs(100));
 
     expect(getElapsedSeconds(run, getClockMs(104.5))).toBe(35);

@@ -1,5 +1,5 @@
-import { getTotalSeconds, LEAD_IN_S } from "./timerStatus";
 import type { TimerSettings } from "./timerSettings";
+import { getTotalSeconds, LEAD_IN_S } from "./timerStatus";
 
 // A run stores timestamps and never counts ticks, so it stays right while the app is suspended or closed.
 // Every function takes the clock's current time as `nowMs`.

@@ -62,7 +62,7 @@ test("shows the split and the pace of a counted round", async () => {
   expect(await screen.findByText("Last round 1:09 · on pace for 10")).toBeVisible();
 });
 
-test("takes back a round on Undo", async () => {
+test("removes the last round on Undo", async () => {
   await openTimer(AMRAP);
   await startTimer();
   await pressButton(/^Count a round/);
@@ -127,7 +127,7 @@ test("leads back to a run at the right time after a restart", async () => {
   expect(await screen.findByRole("timer", { name: "7:00" })).toBeVisible();
 });
 
-test("saves the finish time through Result Entry and ends the run", async () => {
+test("saves the finish time through Result Entry", async () => {
   await openTimer({ scoring: "time" });
   await startTimer();
   await advanceClock(262, "4:22");
@@ -136,7 +136,19 @@ test("saves the finish time through Result Entry and ends the run", async () => 
   await pressButton("Save");
 
   await waitFor(() => expect(mockApi.store.results.listAll()).toMatchObject([{ timeS: 262 }]));
-  expect(await AsyncStorage.getItem(`timer/${SAMPLE_USER_ID}`)).toContain('"run":null');
+});
+
+test("ends the run when its result is saved", async () => {
+  await openTimer({ scoring: "time" });
+  await startTimer();
+  await advanceClock(262, "4:22");
+
+  await pressButton("Finish");
+  await pressButton("Save");
+
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(`timer/${SAMPLE_USER_ID}`)).toContain('"run":null'),
+  );
 });
 
 test("erases the run with the account", async () => {

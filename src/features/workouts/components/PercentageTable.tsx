@@ -2,17 +2,19 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useProfile } from "@/services/api/account";
-import { Card } from "@/shared/components/Card";
 import { Figure } from "@/shared/components/Figure";
+import { IconTile } from "@/shared/components/IconTile";
 import { SelectChip } from "@/shared/components/SelectChip";
 import { Column, Row } from "@/shared/components/Stack";
 import { Tag } from "@/shared/components/Tag";
 import { Text } from "@/shared/components/Text";
 import { spacing } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
+import { formatLoad } from "@/shared/training/formatScore";
 import { formatNumber } from "@/utils/numbers";
 import { MASS_UNITS } from "@/utils/units";
 import { buildPercentageRows, getLoadStep, type PercentageRow, STANDARD_BARBELLS } from "../helpers/plates";
+import { ExpandableGroup } from "./ExpandableGroup";
 
 const BARBELLS = Object.values(STANDARD_BARBELLS).flatMap((barbellsBySex) => Object.values(barbellsBySex));
 
@@ -54,51 +56,55 @@ function TableRow({
   );
 }
 
-/** 50 to 100% of a lift's record, with the plates for one side of the chosen bar. */
+/** 50 to 100% of a lift's record, with the plates for one side of the chosen bar. It starts collapsed, to keep the results in view. */
 export function PercentageTable({ recordKg }: { recordKg: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { units, sex } = useProfile();
   const [barbell, setBarbell] = useState(STANDARD_BARBELLS[units][sex]);
+  const [isExpanded, setIsExpanded] = useState(false);
   const unit = MASS_UNITS[barbell.units].symbol;
   return (
-    <Card style={styles.card}>
-      <Row gap="sm">
-        <Column isFlexible>
-          <Text role="heading" variant="rowTitle">
-            {t("workouts.percentages.title")}
-          </Text>
+    <ExpandableGroup
+      title={t("workouts.percentages.title")}
+      summary={t("workouts.percentages.summary", { ...formatLoad(recordKg, units) })}
+      leading={<IconTile icon="barbell-outline" />}
+      isExpanded={isExpanded}
+      onChange={setIsExpanded}
+    >
+      <Column gap="sm" style={styles.content}>
+        <Row isWrapping gap="sm" justify="space-between">
+          <SelectChip
+            title={t("workouts.percentages.bar")}
+            options={BARBELLS.map((value) => ({
+              value,
+              label: t("workouts.percentages.barOption", {
+                weight: value.weight,
+                unit: MASS_UNITS[value.units].symbol,
+              }),
+            }))}
+            value={barbell}
+            onChange={setBarbell}
+          />
           <Text variant="caption" color="onSurfaceVariant">
             {t("workouts.percentages.plates")}
           </Text>
-        </Column>
-        <SelectChip
-          title={t("workouts.percentages.bar")}
-          options={BARBELLS.map((value) => ({
-            value,
-            label: t("workouts.percentages.barOption", {
-              weight: value.weight,
-              unit: MASS_UNITS[value.units].symbol,
-            }),
-          }))}
-          value={barbell}
-          onChange={setBarbell}
-        />
-      </Row>
-      <View role="list">
-        {buildPercentageRows(recordKg, barbell).map((row) => (
-          <TableRow key={row.percent} row={row} unit={unit} />
-        ))}
-      </View>
-      <Text variant="caption" color="onSurfaceVariant">
-        {t("workouts.percentages.rounding", { step: formatNumber(getLoadStep(barbell.units), 1), unit })}
-      </Text>
-    </Card>
+        </Row>
+        <View role="list">
+          {buildPercentageRows(recordKg, barbell).map((row) => (
+            <TableRow key={row.percent} row={row} unit={unit} />
+          ))}
+        </View>
+        <Text variant="caption" color="onSurfaceVariant">
+          {t("workouts.percentages.rounding", { step: formatNumber(getLoadStep(barbell.units), 1), unit })}
+        </Text>
+      </Column>
+    </ExpandableGroup>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   row: { paddingVertical: spacing.xs, borderTopWidth: 1, borderTopColor: colors.outlineVariant },
-  percent: { minWidth: 44 },
+  percent: { minWidth: 40, marginRight: spacing.xs },
 }));

@@ -62,10 +62,13 @@ export function PrescriptionCard({ workout }: { workout: Workout }): ReactNode {
   const durationBand = getDurationBand(workout);
   const hasContent =
     workout.prescription !== null || workout.description !== "" || workout.movements.length > 0;
+  const lengthTag =
+    workout.timeCapS === null
+      ? durationBand && t(`workouts.durationBand.${durationBand}`)
+      : t("workouts.timeCap", { time: formatDuration(workout.timeCapS) });
   const tags = [
     ...workout.domains.map((domain) => t(`training.domain.${domain}`)),
-    ...(durationBand ? [t(`workouts.durationBand.${durationBand}`)] : []),
-    ...(workout.timeCapS === null ? [] : [t("workouts.timeCap", { time: formatDuration(workout.timeCapS) })]),
+    ...(lengthTag ? [lengthTag] : []),
   ];
   if (!hasContent && tags.length === 0) {
     return null;

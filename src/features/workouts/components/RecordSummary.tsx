@@ -1,5 +1,5 @@
-import { t } from "i18next";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useProfile } from "@/services/api/account";
 import type { Result, Workout } from "@/services/api/generated";
@@ -10,10 +10,12 @@ import { Figure } from "@/shared/components/Figure";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { formatDayLabel } from "@/shared/dayLabel";
+import { useIsLargeText } from "@/shared/hooks/useIsLargeText";
 import { useToday } from "@/shared/hooks/useToday";
 import { SyncMark } from "@/shared/sync/SyncMark";
 import { spacing } from "@/shared/theme/tokens";
 import { describeImprovement } from "@/shared/training/describeImprovement";
+import { formatDivision } from "@/shared/training/formatDivision";
 import { formatScore } from "@/shared/training/formatScore";
 import { compareAttemptDates, findBestAttempt } from "@/shared/training/personalRecord";
 import { countCalendarDays, formatDate } from "@/utils/dates";
@@ -29,17 +31,13 @@ interface RecordSummaryProps {
   history: WorkoutHistory;
 }
 
-function describePreviousDate(date: string, today: string): string {
-  const format = countCalendarDays(date, today) < MIN_DAY_COUNT_FOR_YEAR ? "monthDay" : "monthDayYear";
-  return date === today
-    ? t("workouts.improvementToday")
-    : t("workouts.improvementOver", { date: formatDate(date, format) });
-}
-
 /** The improvement over the record before, or the share of passes, above a date. */
 function RecordComparison({ workout, record, history }: RecordSummaryProps): ReactElement {
+  const { t } = useTranslation();
   const { units } = useProfile();
   const today = useToday();
+  const isLargeText = useIsLargeText();
+  const textStyle = !isLargeText && styles.rightAligned;
   const results = history.isComplete ? history.rows : [];
   const earlierResults = results.filter((result) => compareAttemptDates(result, record) < 0);
   const previous = findBestAttempt(earlierResults, workout);
@@ -52,18 +50,26 @@ function RecordComparison({ workout, record, history }: RecordSummaryProps): Rea
         })
       : undefined;
   const headline = passCountText ?? improvement?.text;
+
+  function describePreviousDate(date: string): string {
+    const format = countCalendarDays(date, today) < MIN_DAY_COUNT_FOR_YEAR ? "monthDay" : "monthDayYear";
+    return date === today
+      ? t("workouts.improvementToday")
+      : t("workouts.improvementOver", { date: formatDate(date, format) });
+  }
+
   const dateText =
     previous && improvement?.isComparative
-      ? describePreviousDate(previous.performedOn, today)
+      ? describePreviousDate(previous.performedOn)
       : formatDayLabel(record.performedOn, today);
   return (
-    <Column isFlexible align="flex-end" style={styles.comparison}>
+    <Column style={isLargeText ? styles.comparisonBelow : styles.comparisonBeside}>
       {headline ? (
-        <Text variant="label" color="success" style={styles.rightAligned}>
+        <Text variant="label" color="success" style={textStyle}>
           {headline}
         </Text>
       ) : null}
-      <Text variant="caption" color="onSurfaceVariant" style={styles.rightAligned}>
+      <Text variant="caption" color="onSurfaceVariant" style={textStyle}>
         {dateText}
       </Text>
     </Column>
@@ -72,10 +78,11 @@ function RecordComparison({ workout, record, history }: RecordSummaryProps): Rea
 
 export function RecordSummary(props: RecordSummaryProps): ReactElement {
   const { workout, record, history } = props;
+  const { t } = useTranslation();
   const { units } = useProfile();
   const progress = buildProgressChart(history.knownResults, record, workout, units);
   const { value, unit } = formatScore(record, workout, units);
-  const division = t(record.rx ? "training.rx" : "training.scaled");
+  const division = formatDivision(record.rx);
   return (
     <Column gap="sm" style={styles.summary}>
       <Column accessible>
@@ -109,6 +116,7 @@ export function RecordSummary(props: RecordSummaryProps): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { padding: spacing.lg },
-  comparison: { minWidth: 96, paddingBottom: spacing.sm },
+  comparisonBeside: { flex: 1, minWidth: 96, paddingBottom: spacing.sm },
+  comparisonBelow: { width: "100%" },
   rightAligned: { textAlign: "right" },
 });

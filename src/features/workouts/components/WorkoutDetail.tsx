@@ -15,11 +15,11 @@ import { SectionList } from "@/shared/components/SectionList";
 import { Column } from "@/shared/components/Stack";
 import { SyncMark } from "@/shared/sync/SyncMark";
 import { spacing } from "@/shared/theme/tokens";
-import { LeaderboardRow } from "@/shared/training/LeaderboardRow";
 import { findBestAttempt, isRecordKnown } from "@/shared/training/personalRecord";
 import { formatNumber } from "@/utils/numbers";
 import { isBarbellLift } from "../helpers/plates";
 import { HistoryRow } from "./HistoryRow";
+import { LeaderboardLink } from "./LeaderboardLink";
 import { PercentageTable } from "./PercentageTable";
 import { PrescriptionCard } from "./PrescriptionCard";
 import { RecordSummary } from "./RecordSummary";
@@ -50,7 +50,7 @@ export function WorkoutDetail({ workout, onRefresh }: WorkoutDetailProps): React
       <PrescriptionCard workout={workout} />
       <RowGroup>
         {record && <RecordSummary workout={workout} record={record} history={history} />}
-        <LeaderboardRow workout={workout} />
+        <LeaderboardLink workout={workout} />
       </RowGroup>
       {record?.loadKg && isBarbellLift(workout, movements) ? (
         <PercentageTable recordKg={record.loadKg} />

@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
-import { t } from "i18next";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { IconButton } from "@/shared/components/IconButton";
 import { ListRow } from "@/shared/components/ListRow";
 import { Text } from "@/shared/components/Text";
@@ -8,16 +8,8 @@ import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { SyncMark } from "@/shared/sync/SyncMark";
 import { ScoreFigure } from "@/shared/training/ScoreFigure";
 import { WorkoutIcon } from "@/shared/training/WorkoutIcon";
-import { formatNumber } from "@/utils/numbers";
 import type { ListedWorkout } from "../helpers/discovery";
-
-function summarizeWorkout({ description, movements, scoring, userCount }: ListedWorkout): string {
-  const content =
-    description.replace(/:?\s*\n\s*/g, " · ") || movements.join(", ") || t(`training.scoring.${scoring}`);
-  return userCount === undefined
-    ? content
-    : `${t("workouts.athleteCount", { count: userCount, total: formatNumber(userCount) })} · ${content}`;
-}
+import { summarizeWorkout } from "../helpers/summarizeWorkout";
 
 /** In the picker, the row also has a button that opens Result Entry directly. */
 export function WorkoutRow({
@@ -27,6 +19,7 @@ export function WorkoutRow({
   workout: ListedWorkout;
   isPicker: boolean;
 }): ReactElement {
+  const { t } = useTranslation();
   const router = useRouter();
   const isNarrow = useIsNarrowScreen();
   const { id, name, record } = workout;
@@ -36,7 +29,7 @@ export function WorkoutRow({
       isFilled
       icon="add"
       label={t("workouts.logFor", { name })}
-      onPress={() => router.push({ pathname: "/result/new", params: { workoutId: id, origin: "picker" } })}
+      onPress={() => router.push({ pathname: "/result/new", params: { workoutId: id } })}
     />
   );
   return (

@@ -1,12 +1,18 @@
 import type { Fitness, RecentWorkout, Result, Workout } from "@/services/api/generated";
 import type { SyncedRow } from "@/services/sync/rows";
 import { findBestAttempt, isRecordKnown } from "@/shared/training/personalRecord";
+import { compareIsoDates } from "@/utils/compareIsoDates";
 import { uniqueBy } from "@/utils/uniqueBy";
 
 const MAX_RECENT_COUNT = 20;
 
 /** A workout in a list, with what its row shows about it. */
-export type ListedWorkout = SyncedRow<Workout> & { record?: SyncedRow<Result>; userCount?: number };
+export type ListedWorkout = SyncedRow<Workout> & {
+  record?: SyncedRow<Result>;
+  userCount?: number;
+  /** Distinguishes a benchmark from users' workouts of the same name. */
+  hasBenchmarkLabel?: boolean;
+};
 
 export type DiscoveryKey = "recent" | "weakness" | "own" | "benchmarks" | "popular";
 
@@ -36,7 +42,7 @@ export function listRecentWorkouts(
   const performances = [
     ...results.map(({ workout, performedOn }) => ({ workout, lastPerformedOn: performedOn })),
     ...(isLogComplete ? [] : serverItems),
-  ].sort((first, second) => second.lastPerformedOn.localeCompare(first.lastPerformedOn));
+  ].sort((first, second) => compareIsoDates(second.lastPerformedOn, first.lastPerformedOn));
   return uniqueBy(performances, ({ workout }) => workout.id)
     .slice(0, MAX_RECENT_COUNT)
     .map(({ workout }) => {

@@ -1,6 +1,5 @@
 import { buildWorkout, SAMPLE_MOVEMENTS } from "@test/builders";
 import type { WorkoutSearch } from "@/services/api/workouts";
-import { getDurationBand } from "./durationBand";
 import { matchWorkouts } from "./matchWorkouts";
 
 const WORKOUTS = [
@@ -23,14 +22,4 @@ test.each<[WorkoutSearch, string[]]>([
   [{ duration: "10-20" }, ["Frantic Zoë's chipper"]],
 ])("%j finds %j", (search, expectedNames) => {
   expect(matchWorkouts(WORKOUTS, search, SAMPLE_MOVEMENTS).map(({ name }) => name)).toEqual(expectedNames);
-});
-
-test.each([
-  [299, "under-5"],
-  [300, "5-10"],
-  [600, "5-10"],
-  [1200, "10-20"],
-  [1201, "over-20"],
-])("a duration of %i s is in the band %s", (durationS, expectedBand) => {
-  expect(getDurationBand(buildWorkout({ durationS }))).toBe(expectedBand);
 });

@@ -33,7 +33,7 @@ test.each([
   [{ scoring: "load", name: "Back squat 5×5", movements: [] }, true],
   [{ scoring: "load", movements: ["Pull-up"] }, false],
   [{ scoring: "time", movements: ["Thruster"] }, false],
-] as const)("isBarbellLift of %j is %s", (fields, expected) => {
+] as const)("classifies %j as a barbell lift: %s", (fields, expected) => {
   const workout = buildWorkout({ ...fields, movements: [...fields.movements] });
 
   expect(isBarbellLift(workout, SAMPLE_MOVEMENTS)).toBe(expected);

@@ -7,7 +7,7 @@ import type { Workout } from "@/services/api/generated";
 
 const OTHER_USER_ID = "5f0c1b7e-3a52-4c57-9d7a-6f2f0f6f4a11";
 
-async function saveAndExpect(expectedFields: Partial<Workout>) {
+async function saveAndExpectFields(expectedFields: Partial<Workout>) {
   await pressButton("Save");
   await waitFor(() => expect(mockApi.store.workouts.listAll().at(-1)).toMatchObject(expectedFields));
 }
@@ -26,7 +26,7 @@ test("saves what it filled in from the description", async () => {
   await fillField("Description", description);
   await screen.findByText("Scoring, time cap and 2 movements filled in");
 
-  await saveAndExpect({
+  await saveAndExpectFields({
     name: "Chipper",
     description,
     scoring: "time",
@@ -43,7 +43,7 @@ test("keeps a scoring that was chosen before the text was pasted", async () => {
   await fillField("Description", "AMRAP 12\n5 pull-ups");
   await screen.findByText("1 movement filled in");
 
-  await saveAndExpect({ scoring: "time" });
+  await saveAndExpectFields({ scoring: "time" });
 });
 
 test("adds a movement that was found by its alias", async () => {
@@ -54,7 +54,7 @@ test("adds a movement that was found by its alias", async () => {
   fireEvent.press(await screen.findByRole("checkbox", { name: "Toes-to-bar" }));
   await pressButton("Done");
 
-  await saveAndExpect({ movements: ["Toes-to-bar"] });
+  await saveAndExpectFields({ movements: ["Toes-to-bar"] });
 });
 
 test("replaces the first domain when a third is chosen", async () => {
@@ -64,7 +64,7 @@ test("replaces the first domain when a third is chosen", async () => {
   await pressButton("Conditioning, Gymnastics");
   fireEvent.press(await screen.findByRole("checkbox", { name: "Power" }));
 
-  await saveAndExpect({ domains: ["gymnastics", "power"] });
+  await saveAndExpectFields({ domains: ["gymnastics", "power"] });
 });
 
 test("reopens More options to show an invalid time cap", async () => {
@@ -92,7 +92,7 @@ test("changes only the name once another user has a result", async () => {
 
   await fillField("Name", "Renamed");
 
-  await saveAndExpect({ ...workout, name: "Renamed" });
+  await saveAndExpectFields({ ...workout, name: "Renamed" });
 });
 
 test("offers an editable copy of a locked workout", async () => {
@@ -102,7 +102,7 @@ test("offers an editable copy of a locked workout", async () => {
   await screen.findByText("Duplicate workout");
   await fillField("Description", "Shorter");
 
-  await saveAndExpect({ name: "Ladder (copy)", timeCapS: 720, description: "Shorter" });
+  await saveAndExpectFields({ name: "Ladder (copy)", timeCapS: 720, description: "Shorter" });
 });
 
 test("copies a benchmark with its prescription as the description", async () => {
@@ -113,5 +113,8 @@ test("copies a benchmark with its prescription as the description", async () => 
 
   await renderApp({ url: `/workout/new?copyOf=${benchmark.id}`, profile: { units: "imperial" } });
 
-  await saveAndExpect({ description: "21-15-9\nThrusters (65 lb / 95 lb)\nPull-ups", isBenchmark: false });
+  await saveAndExpectFields({
+    description: "21-15-9\nThrusters (65 lb / 95 lb)\nPull-ups",
+    isBenchmark: false,
+  });
 });

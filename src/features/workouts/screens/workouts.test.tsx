@@ -58,10 +58,8 @@ describe("discovery and search", () => {
 
     fireEvent.changeText(screen.getByLabelText("Search workouts"), "f");
 
-    expect([
-      screen.getByLabelText("Search workouts").props.value,
-      jest.mocked(WorkoutIcon).mock.calls,
-    ]).toEqual(["f", []]);
+    expect(screen.getByLabelText("Search workouts")).toHaveDisplayValue("f");
+    expect(WorkoutIcon).not.toHaveBeenCalled();
   });
 
   test("sends the four filters", async () => {
@@ -83,6 +81,45 @@ describe("discovery and search", () => {
         duration: "5-10",
       }),
     );
+  });
+
+  test("appends the next page of matches at the end of the list", async () => {
+    mockApi.stubs.searchWorkouts = ({ query }) =>
+      Number(query.page) === 1
+        ? { items: [buildWorkout({ name: "Zebra one" })], nextPage: 2 }
+        : { items: [buildWorkout({ name: "Zebra two" })], nextPage: null };
+    await renderBrowser();
+
+    await fillField("Search workouts", "zebra");
+
+    await screen.findByText("Zebra two");
+    expect(screen.getAllByText(/^Zebra/).map((title) => title.props.children)).toEqual([
+      "Zebra one",
+      "Zebra two",
+    ]);
+  });
+
+  test("keeps the first page of matches when the next one fails", async () => {
+    mockApi.stubs.searchWorkouts = () => {
+      mockApi.faults = [{ operationId: "searchWorkouts", drop: "request" }];
+      return { items: [buildWorkout({ name: "Zebra one" })], nextPage: 2 };
+    };
+    await renderBrowser();
+
+    await fillField("Search workouts", "zebra");
+
+    await screen.findByRole("button", { name: "Retry" });
+    expect(screen.getByText("Zebra one")).toBeVisible();
+  });
+
+  test("labels only the benchmark among matches of the same name", async () => {
+    addWorkout({ name: "Fran", description: "With dumbbells" });
+    await renderBrowser();
+
+    await fillField("Search workouts", "fran");
+
+    expect(await screen.findByText("Benchmark · 21-15-9 thrusters, pull-ups")).toBeVisible();
+    expect(screen.getByText("With dumbbells")).toBeVisible();
   });
 
   test("offers to create a workout under the name that found nothing", async () => {
@@ -177,10 +214,19 @@ describe("Workout Detail", () => {
     addResult(backSquat, { loadKg: 102.0583, isPr: true });
     await renderApp({ url: `/workout/${backSquat.id}` });
 
+    await pressButton("Percentages");
     await pressButton("Barbell: 15 kg bar");
     await chooseOption("45 lb bar");
 
     expect(await screen.findByLabelText("100 percent, 225 lb, plates per side: 45 + 45")).toBeVisible();
+  });
+
+  test("shows the time cap in place of the duration band", async () => {
+    await renderApp({ url: `/workout/${addWorkout({ timeCapS: 720, durationS: 720 }).id}` });
+
+    await screen.findByText("12:00 cap");
+
+    expect(screen.queryByText("10–20 min")).toBeNull();
   });
 
   test("offers only Duplicate on a benchmark", async () => {
@@ -203,7 +249,16 @@ describe("Workout Detail", () => {
     expect(screen.queryAllByText("Delete")).toHaveLength(0);
   });
 
-  test("deletes a workout after a confirmation that counts its results", async () => {
+  test("deletes a workout from its menu", async () => {
+    await renderApp({ url: `/workout/${addWorkout().id}` });
+
+    await pressButton("More actions");
+    await pressButton("Delete");
+
+    await waitFor(() => expect(mockApi.store.workouts.listAll()).toEqual([]));
+  });
+
+  test("counts the user's results in the confirmation of a delete", async () => {
     const workout = addWorkout();
     addResult(workout, { timeS: 300, isPr: true });
     addResult(workout, { timeS: 320 });
@@ -213,9 +268,10 @@ describe("Workout Detail", () => {
     await pressButton("More actions");
     await pressButton("Delete");
 
-    await waitFor(() => expect(mockApi.store.workouts.listAll()).toEqual([]));
-    expect(requestConfirmation).toHaveBeenCalledWith(
-      expect.objectContaining({ message: expect.stringContaining("Your 2 results") }),
+    await waitFor(() =>
+      expect(requestConfirmation).toHaveBeenCalledWith(
+        expect.objectContaining({ message: expect.stringContaining("Your 2 results") }),
+      ),
     );
   });
 

@@ -5,9 +5,10 @@ import type { Workout } from "@/services/api/generated";
 import { useStanding } from "@/services/api/leaderboards";
 import { isOfflineError } from "@/services/api/networkPolicy";
 import { useIsUnsynced } from "@/services/sync/useQueue";
-import { IconTile } from "../components/IconTile";
-import { ListRow } from "../components/ListRow";
-import { describeStanding } from "./describeStanding";
+import { IconTile } from "@/shared/components/IconTile";
+import { ListRow } from "@/shared/components/ListRow";
+import { Text } from "@/shared/components/Text";
+import { describeStanding } from "../helpers/describeStanding";
 
 function StandingRow({ workoutId }: { workoutId: string }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +20,11 @@ function StandingRow({ workoutId }: { workoutId: string }): ReactElement {
   return (
     <ListRow
       title={t("leaderboard.title")}
-      subtitle={standing ? describeStanding(standing) : fallbackText}
+      subtitle={
+        <Text variant="caption" color="onSurfaceVariant">
+          {standing ? describeStanding(standing) : fallbackText}
+        </Text>
+      }
       leading={<IconTile icon="podium-outline" />}
       onPress={() => router.push(`/leaderboard/${workoutId}`)}
     />
@@ -27,7 +32,7 @@ function StandingRow({ workoutId }: { workoutId: string }): ReactElement {
 }
 
 /** The user's world rank on a workout, as a link to its leaderboard, or the reason why it has none. */
-export function LeaderboardRow({ workout }: { workout: Workout }): ReactElement {
+export function LeaderboardLink({ workout }: { workout: Workout }): ReactElement {
   const { t } = useTranslation();
   const isUnsynced = useIsUnsynced(workout.id);
   const isPrivate = workout.visibility === "private";
