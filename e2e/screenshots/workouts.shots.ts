@@ -28,11 +28,11 @@ async function searchWorkouts(page: Page, text: string) {
   await page.getByRole("searchbox").fill(text);
 }
 
-async function scrollToEnd(page: Page, lastText: string | RegExp) {
+async function scrollToText(page: Page, text: string | RegExp) {
   await page.mouse.move(160, 300);
   await expect(async () => {
     await page.mouse.wheel(0, 400);
-    await expect(getText(page, lastText).first()).toBeInViewport({ timeout: 300 });
+    await expect(getText(page, text).first()).toBeInViewport({ timeout: 300 });
   }).toPass();
 }
 
@@ -40,7 +40,7 @@ test("discovery and search", async ({ page }) => {
   await openApp(page, await signInThroughApi("demo"), "/workouts");
   await expect(getText(page, /^Work on your/)).toBeVisible();
   await captureScreen(page, "workouts");
-  await scrollToEnd(page, /athletes/);
+  await scrollToText(page, /athletes/);
   await captureScreen(page, "workouts-scrolled");
 
   await searchWorkouts(page, "murf");
@@ -107,7 +107,7 @@ test("a benchmark for time", async ({ page }) => {
   await pressButton(page, "Save");
   await expect(getText(page, "Pending").first()).toBeVisible();
   await captureScreen(page, "detail-pending");
-  await scrollToEnd(page, "45 lb and a band");
+  await scrollToText(page, "45 lb and a band");
   await captureScreen(page, "detail-history");
 });
 
@@ -129,12 +129,13 @@ test("a lift", async ({ page }) => {
     scoring: "load",
     movements: ["Back squat"],
   });
-  const toSets = (loadKg: number) => ({ sets: Array.from({ length: 5 }, () => ({ reps: 5, loadKg })) });
-  await addHistory(user, workout.id, [124.7379, 133.8097, 142.8816].map(toSets));
+  const buildSets = (loadKg: number) => ({ sets: Array.from({ length: 5 }, () => ({ reps: 5, loadKg })) });
+  await addHistory(user, workout.id, [124.7379, 133.8097, 142.8816].map(buildSets));
   await openApp(page, user, `/workout/${workout.id}`);
   await expect(getText(page, "Percentages")).toBeVisible();
   await captureScreen(page, "detail-lift");
-  await scrollToEnd(page, "5×5 at 315 lb");
+  await pressButton(page, /^Percentages/);
+  await scrollToText(page, /^Rounded to the nearest/);
   await captureScreen(page, "detail-lift-table");
 
   await pressButton(page, "Log result");
@@ -186,6 +187,12 @@ test("an own capped workout", async ({ page }) => {
   await page.goto(`/result/new?workoutId=${workout.id}&isCapped=true&reps=91`);
   await expect(getText(page, /more than your record/)).toBeVisible();
   await captureScreen(page, "result-capped");
+
+  await page.getByRole("checkbox", { name: "Capped" }).click();
+  await fillField(page, "Time", "13:20");
+  await pressButton(page, "Save");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "result-past-cap");
 });
 
 test("a deleted workout", async ({ page }) => {

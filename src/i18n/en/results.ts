@@ -10,6 +10,7 @@ export const results = {
   capped: "Capped",
   cappedReps: "Reps completed",
   cappedRepsAt: "Reps at the {{time}} cap",
+  overTimeCap: "That's past the {{time}} cap. Fix the time, or tap Capped and enter your reps.",
   rounds: "Rounds",
   extraReps: "Extra reps",
   reps: { reps: "Reps", calories: "Calories", meters: "Meters" },

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Chip } from "@/shared/components/Chip";
 import { SegmentedControl } from "@/shared/components/SegmentedControl";
 import { Column, Row } from "@/shared/components/Stack";
+import { useIsLargeText } from "@/shared/hooks/useIsLargeText";
+import { formatDivision } from "@/shared/training/formatDivision";
 import type { ResultFormControl } from "./ScoreInput";
 
 /** Rx or scaled, and beside it whether the time cap was hit. They share a line to stay above the number pad. */
@@ -15,17 +17,15 @@ export function DivisionFields({
   hasTimeCap: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { field: rx } = useController({ control, name: "rx" });
   const { field: isCapped } = useController({ control, name: "isCapped" });
   return (
-    <Row gap="sm">
-      <Column isFlexible>
+    <Row isWrapping={isLargeText} gap="sm">
+      <Column isFlexible={!isLargeText} style={isLargeText && { width: "100%" }}>
         <SegmentedControl
           accessibilityLabel={t("results.division")}
-          options={[
-            { value: true, label: t("training.rx") },
-            { value: false, label: t("training.scaled") },
-          ]}
+          options={[true, false].map((value) => ({ value, label: formatDivision(value) }))}
           value={rx.value}
           onChange={rx.onChange}
         />

@@ -16,6 +16,8 @@ const MIN_HERO_WINDOW_HEIGHT = 740;
 const DIGIT_WIDTH_RATIO = 0.5;
 /** The screen's gutters and the card's padding. */
 const HORIZONTAL_INSET = spacing.lg * 4;
+/** The share of the card's width that each of two inputs gets beside the sign between them. */
+const PAIRED_WIDTH_SHARE = 0.43;
 
 export type ResultFormControl = Control<ResultFormValues, unknown, ResultFields>;
 
@@ -25,8 +27,8 @@ interface ScoreInputProps {
   label: string;
   /** One of two inputs side by side, which shows `label` below its number. */
   isPaired?: boolean;
-  /** Takes the focus when it appears empty. */
-  isPrimary?: boolean;
+  /** Whether it takes the focus when it appears empty. */
+  shouldAutoFocus?: boolean;
 }
 
 /** The large number at the top of Result Entry. It shrinks to keep a long value whole. */
@@ -35,7 +37,7 @@ export function ScoreInput({
   name,
   label,
   isPaired,
-  isPrimary = true,
+  shouldAutoFocus = true,
 }: ScoreInputProps): ReactElement {
   const { colors } = useTheme();
   const window = useWindowDimensions();
@@ -50,7 +52,7 @@ export function ScoreInput({
     fontSize = 0,
     lineHeight,
   } = window.height < MIN_HERO_WINDOW_HEIGHT ? typography.scoreLarge : typography.scoreHero;
-  const inputWidth = (window.width - HORIZONTAL_INSET) / (isPaired ? 2.3 : 1);
+  const inputWidth = (window.width - HORIZONTAL_INSET) * (isPaired ? PAIRED_WIDTH_SHARE : 1);
   const fittingFontSize = Math.min(fontSize, inputWidth / (Math.max(value.length, 1) * DIGIT_WIDTH_RATIO));
   return (
     <Column isFlexible>
@@ -60,7 +62,7 @@ export function ScoreInput({
         value={value}
         onChangeText={(text) => onChange(name === "timeS" ? formatDurationInput(text, value) : text)}
         onBlur={onBlur}
-        autoFocus={isPrimary && isInitiallyEmpty}
+        autoFocus={shouldAutoFocus && isInitiallyEmpty}
         selectTextOnFocus={!isInitiallyEmpty}
         inputMode={name === "setGroups.0.load" ? "decimal" : "numeric"}
         placeholder={name === "timeS" ? "0:00" : "0"}

@@ -13,6 +13,7 @@ function parseSetGroups(setGroups: SetGroupValues[], result?: Result) {
 describe.each<Units>(["metric", "imperial"])("in %s units", (units) => {
   test.each<[string, Partial<Workout>, Partial<Result>]>([
     ["a time above an hour", {}, { timeS: 3750 }],
+    ["a time past a cap that was set later", { timeCapS: 720 }, { timeS: 800 }],
     ["a capped score", { timeCapS: 720 }, { isCapped: true, reps: 78 }],
     ["rounds and reps", { scoring: "rounds_reps" }, { rounds: 20, reps: 14 }],
     ["meters", { scoring: "reps", repUnit: "meters" }, { reps: 10_000 }],
@@ -38,6 +39,26 @@ describe.each<Units>(["metric", "imperial"])("in %s units", (units) => {
     const schema = createResultFormSchema({ workout, units, result }, result.isCapped);
 
     expect(result).toMatchObject(schema.parse(getResultValues(result, units)));
+  });
+});
+
+describe("on a workout with a 12:00 cap", () => {
+  const workout = buildWorkout({ timeCapS: 720 });
+
+  function parseTime(timeS: string) {
+    const schema = createResultFormSchema({ workout, units: "metric" }, false);
+    return schema.safeParse({ ...getNewResultValues(workout, {}), timeS });
+  }
+
+  test("accepts a finish at the cap", () => {
+    expect(parseTime("12:00").data?.timeS).toBe(720);
+  });
+
+  test.each([
+    ["12:01", "That's past the 12:00 cap. Fix the time, or tap Capped and enter your reps."],
+    ["12:75", "Enter a time like 4:22. Seconds go up to 59."],
+  ])("rejects %s with one message", (time, expectedMessage) => {
+    expect(parseTime(time).error?.issues.map(({ message }) => message)).toEqual([expectedMessage]);
   });
 });
 

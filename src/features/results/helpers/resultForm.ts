@@ -10,6 +10,7 @@ import {
   createTextField,
   makeOptional,
 } from "@/shared/forms/fieldSchemas";
+import type { ResultPrefill } from "@/shared/training/resultPrefill";
 import { getToday } from "@/utils/dates";
 import { formatDuration } from "@/utils/duration";
 import { formatNumberInput, parseInteger } from "@/utils/numbers";
@@ -35,9 +36,6 @@ export interface ResultFormValues {
 
 export type ResultFields = Required<ResultChanges>;
 
-/** The route parameters with which the timer hands over its score. */
-export type ResultPrefill = Partial<Record<"timeS" | "rounds" | "reps" | "isCapped" | "notes", string>>;
-
 export interface ResultFormContext {
   workout: Workout;
   units: Units;
@@ -50,6 +48,20 @@ export const UNDERIVED_FIELDS = { scoreNorm: 0, isRanked: true, percentile: null
 
 function createUnusedField<Input, const Output>(output: Output): z.ZodType<Output, Input> {
   return z.custom<Input>().transform(() => output);
+}
+
+/**
+ * The server ranks every time above every capped result, so a time past the cap has to be logged as capped.
+ * A stored time stays valid, because the cap may have been set after it was logged.
+ */
+function createTimeField({ timeCapS }: Workout, result: Result | undefined): z.ZodType<number, string> {
+  if (timeCapS === null) {
+    return createDurationField();
+  }
+  return createDurationField().refine(
+    (timeS) => timeS <= timeCapS || timeS === result?.timeS,
+    t("results.overTimeCap", { time: formatDuration(timeCapS) }),
+  );
 }
 
 function createRepsField({ scoring }: Workout, isCapped: boolean): z.ZodType<number | null, string> {
@@ -68,7 +80,7 @@ export function createResultFormSchema(
   const unusedTextField = createUnusedField<string, null>(null);
   return z
     .object({
-      timeS: scoring === "time" && !isCapped ? createDurationField() : unusedTextField,
+      timeS: scoring === "time" && !isCapped ? createTimeField(workout, result) : unusedTextField,
       isCapped: z.boolean(),
       rounds: scoring === "rounds_reps" ? createIntegerField(zRepCount) : unusedTextField,
       reps: createRepsField(workout, isCapped),

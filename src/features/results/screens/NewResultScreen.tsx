@@ -1,26 +1,23 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { useLocalSearchParams, useNavigation, useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "@/services/api/account";
 import type { Workout } from "@/services/api/generated";
 import { createRowIdentity } from "@/services/sync/newRow";
 import { useQueue } from "@/services/sync/useQueue";
+import type { ResultPrefill } from "@/shared/training/resultPrefill";
 import { WorkoutLoader } from "@/shared/training/WorkoutLoader";
 import { ResultForm } from "../components/ResultForm";
-import {
-  getNewResultValues,
-  type ResultFields,
-  type ResultPrefill,
-  UNDERIVED_FIELDS,
-} from "../helpers/resultForm";
+import { getNewResultValues, type ResultFields, UNDERIVED_FIELDS } from "../helpers/resultForm";
 
 export function NewResultScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const navigation = useNavigation();
   const queue = useQueue();
   const { units } = useProfile();
-  const { workoutId, origin, timeS, rounds, reps, isCapped, notes } = useLocalSearchParams<
-    ResultPrefill & { workoutId: string; origin?: "picker" }
+  const { workoutId, timeS, rounds, reps, isCapped, notes } = useLocalSearchParams<
+    ResultPrefill & { workoutId: string }
   >();
   const prefill = { timeS, rounds, reps, isCapped, notes };
 
@@ -32,8 +29,8 @@ export function NewResultScreen(): ReactElement {
       workoutId,
       workout,
     });
-    if (origin === "picker") {
-      // The picker has done its job, so Back from the workout leads to Log.
+    if (navigation.getState()?.routes.some(({ name }) => name === "workout/pick")) {
+      // Removes the picker from the stack, so that Back from the workout leads to Log.
       router.dismissAll();
       router.push(`/workout/${workoutId}`);
     } else {

@@ -1,6 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fillField, pressButton } from "@test/actions";
-import { buildResult, SAMPLE_BENCHMARKS, SAMPLE_USER_ID } from "@test/builders";
+import { buildResult, buildWorkout, SAMPLE_BENCHMARKS, SAMPLE_USER_ID } from "@test/builders";
 import { disconnectServer, getRequests, mockApi } from "@test/mockApi";
 import { renderApp } from "@test/renderApp";
 import { router } from "expo-router";
@@ -74,6 +74,39 @@ test("saves the timer's score unchanged", async () => {
   await pressButton("Save");
 
   expect(await findCreatedResult()).toMatchObject({ rounds: 20, reps: 14, notes: "Splits" });
+});
+
+test("focuses the extra reps when the timer has counted the rounds", async () => {
+  await renderApp({ url: `/result/new?workoutId=${cindy.id}&rounds=20` });
+
+  expect(await screen.findByLabelText("Extra reps")).toHaveProp("autoFocus", true);
+});
+
+test("saves the reps of a time past the cap once Capped is chosen", async () => {
+  const workout = mockApi.store.workouts.create(SAMPLE_USER_ID, buildWorkout({ timeCapS: 720 }));
+  await renderApp({ url: `/result/new?workoutId=${workout.id}` });
+  await fillField("Time", "1320");
+  await pressButton("Save");
+  await screen.findByText(/^That's past the 12:00 cap/);
+
+  fireEvent.press(screen.getByRole("checkbox", { name: "Capped" }));
+  await fillField("Reps at the 12:00 cap", "78");
+  await pressButton("Save");
+
+  expect(await findCreatedResult()).toMatchObject({ isCapped: true, reps: 78, timeS: null });
+});
+
+test("leads back to Log from a workout that was opened in the picker and logged", async () => {
+  await renderApp();
+  await pressButton("Log a result");
+  await pressButton("Fran");
+  await pressButton("Log result");
+  await fillField("Time", "422");
+  await pressButton("Save");
+
+  await pressButton("Back");
+
+  expect(await screen.findByRole("heading", { name: "Log" })).toBeVisible();
 });
 
 test("asks before discarding the timer's score", async () => {
