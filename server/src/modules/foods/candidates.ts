@@ -7,20 +7,12 @@ import type { FoodSource } from "./schemas.ts";
 
 const CANDIDATE_COUNT_PER_SOURCE = 200;
 
-/** A prefix up to this length would match too many words, so it is stored as a lexeme of its own. */
-const MAX_STORED_PREFIX_LENGTH = 2;
-
 /** Returns one tsquery for each tier of `source`, with lexemes as the SQL function `build_food_search_vector` writes them. */
 function buildTierQueries(terms: QueryTerm[], source: FoodSource): string[] {
   return Array.from({ length: MAX_SEARCH_TIER + 1 }, (_, tier) => {
-    const matchWord = (word: string): string => quoteLexeme(`${source.charAt(0)}${tier}:${word}`);
-    const matchPrefix = (prefix: string): string =>
-      prefix.length <= MAX_STORED_PREFIX_LENGTH ? matchWord(`${prefix}*`) : `${matchWord(prefix)}:*`;
+    const matchLexeme = (lexeme: string): string => quoteLexeme(`${source.charAt(0)}${tier}:${lexeme}`);
     return matchAll(
-      terms.map(({ prefix, spellings }) => {
-        const otherWords = spellings.flat().filter((word) => !word.startsWith(prefix));
-        return matchAny([matchPrefix(prefix), ...otherWords.map(matchWord)]);
-      }),
+      terms.map(({ prefix, spellings }) => matchAny([`${prefix}*`, ...spellings.flat()].map(matchLexeme))),
     );
   });
 }

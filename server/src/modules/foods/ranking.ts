@@ -3,7 +3,7 @@ import type { FoodSource } from "./schemas.ts";
 /** One query word. It matches a word that starts with `prefix` or is in `spellings`. */
 export interface QueryTerm {
   prefix: string;
-  /** The singular and plural forms of the typed word, then those of each correction, likeliest first. */
+  /** The singular and plural forms of the typed word, then those of each synonym and correction, likeliest first. */
   spellings: string[][];
 }
 
@@ -28,7 +28,7 @@ const COSTS = {
   unmatchedHeadWord: 1,
   unmatchedDetailWord: 0.5,
   unmatchedPlainWord: 0.05,
-  unmatchedProcessedWord: 1.5,
+  unmatchedUnusualWord: 1.5,
   partialWordMatch: 1.5,
   lessLikelySpelling: 1.5,
   detailMatch: 0.5,
@@ -49,11 +49,11 @@ const PLAIN_WORDS = new Set(
   whole with without`.split(/\s+/),
 );
 
-/** Words that describe a preserved, dietetic, substitute or unfinished form, which a query without them rarely means. */
-const PROCESSED_WORDS = new Set(
-  `breaded candied canned concentrate condensed dehydrated diet dried dry evaporated flakes fortified free frozen
-  imitation industrial instant low meatless mix no pickled powder reduced sprouted substitute sweetened
-  unprepared`.split(/\s+/),
+/** Words that describe offal or a preserved, dietetic, substitute or unfinished form. A query without them rarely means that. */
+const UNUSUAL_WORDS = new Set(
+  `brain breaded candied canned concentrate condensed cured dehydrated diet dried dry evaporated flakes fortified free
+  frozen heart imitation industrial instant kidneys low lungs meatless mix no pancreas pickled powder reduced spleen
+  sprouted substitute suet sweetened thymus tongue tripe unprepared`.split(/\s+/),
 );
 
 function splitWords(text: string): string[] {
@@ -87,7 +87,7 @@ function getExtraWordCost(terms: QueryTerm[], word: string, defaultCost: number)
   if (PLAIN_WORDS.has(word) || /^(\d.*|.)$/.test(word)) {
     return COSTS.unmatchedPlainWord;
   }
-  return PROCESSED_WORDS.has(word) ? Math.max(COSTS.unmatchedProcessedWord, defaultCost) : defaultCost;
+  return UNUSUAL_WORDS.has(word) ? Math.max(COSTS.unmatchedUnusualWord, defaultCost) : defaultCost;
 }
 
 function getVariantKey({ head, details }: Candidate): string {

@@ -53,6 +53,9 @@ describe("the starter library", () => {
     ["popcorn", /^Popcorn, air-popped$/],
     ["mayonnaise", /^Mayonnaise salad dressing, soybean oil, with salt$/],
     ["lamb", /^Ground lamb/],
+    ["beef", /^Ground beef/],
+    ["soy milk", /^Soy milk, original/],
+    ["soymilk", /^Soy milk, original/],
   ])("has the plain food among the first three for %s", async (q, expectedName) => {
     expect((await searchNames(q)).slice(0, 3)).toContainEqual(expect.stringMatching(expectedName));
   });
@@ -96,6 +99,37 @@ describe("query text", () => {
 
   test.each(["", "%", "_", "'", "\\", "*", "qqqqqqqq"])("finds nothing for %j", async (q) => {
     expect(await searchNames(q)).toEqual([]);
+  });
+
+  test.each([
+    ["aubergines", "Eggplant, raw"],
+    ["prawns", "Shrimp, raw"],
+  ])("finds the regional word %s under the name %s", async (q, expectedName) => {
+    expect((await searchNames(q))[0]).toBe(expectedName);
+  });
+
+  test.each([
+    ["black coffee", "coffee"],
+    ["large banana", "banana"],
+    ["100g oats", "oats"],
+    ["grilled chiken breast", "chicken breast"],
+  ])("omits the qualifier that no name has in %s", async (q, simplifiedQuery) => {
+    const [name] = await searchNames(q);
+
+    expect(name).toBeDefined();
+    expect(name).toBe((await searchNames(simplifiedQuery))[0]);
+  });
+
+  test("keeps a qualifier that a name has", async () => {
+    expect((await searchNames("black beans"))[0]).toMatch(/^Black beans/);
+  });
+
+  test("splits words that were typed without a space", async () => {
+    expect((await searchNames("peanutbutter"))[0]).toMatch(/^Peanut butter/);
+  });
+
+  test("does not correct a short word by two edits", async () => {
+    expect(await searchNames("whey flour")).toEqual([]);
   });
 
   test("ignores accents", async () => {

@@ -12,7 +12,8 @@ export interface CorrectionLimits {
   minFrequencyRatio?: number;
   /** The row count that the correction of an unlisted word needs. */
   minRowCount?: number;
-  maxEditDistance?: number;
+  /** A word of this length or more may differ from its correction by two edits, and a shorter one by one. */
+  minTwoEditLength?: number;
 }
 
 /** Returns `word` with each pair of adjacent letters swapped. Levenshtein counts that one typo as two edits. */
@@ -28,9 +29,9 @@ async function findSimilarWords(
   wordTable: SQLWrapper,
   word: string,
   rowCountToExceed: number,
-  editDistanceLimit: number,
+  minTwoEditLength: number,
 ): Promise<string[]> {
-  const maxEditDistance = Math.min(word.length > 3 ? 2 : 1, editDistanceLimit);
+  const maxEditDistance = word.length >= minTwoEditLength ? 2 : 1;
   const isTransposition = sql`word in ${getTranspositions(word)}`;
   // One wrong letter leaves a short word few common trigrams, so words with the same initial are candidates too.
   const { rows } = await db.execute<{ word: string }>(sql`
@@ -47,7 +48,7 @@ async function findSimilarWords(
   return rows.map((row) => row.word);
 }
 
-async function getRowCounts(
+export async function getRowCounts(
   db: Queryable,
   wordTable: SQLWrapper,
   words: string[],
@@ -68,7 +69,7 @@ export async function findCorrections(
   db: Queryable,
   wordTable: SQLWrapper,
   words: string[],
-  { minFrequencyRatio = Infinity, minRowCount = 1, maxEditDistance = 2 }: CorrectionLimits = {},
+  { minFrequencyRatio = Infinity, minRowCount = 1, minTwoEditLength = 4 }: CorrectionLimits = {},
 ): Promise<WordAlternatives> {
   const correctableWords = words.filter((word) => CORRECTABLE_WORD_PATTERN.test(word));
   const rowCounts = await getRowCounts(db, wordTable, correctableWords);
@@ -79,7 +80,7 @@ export async function findCorrections(
     const similarWords =
       rowCountToExceed === Infinity
         ? []
-        : await findSimilarWords(db, wordTable, word, rowCountToExceed, maxEditDistance);
+        : await findSimilarWords(db, wordTable, word, rowCountToExceed, minTwoEditLength);
     if (similarWords.length > 0) {
       corrections.set(word, similarWords);
     }

@@ -22,6 +22,7 @@ const PHRASE_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/^Cereals,? ready-to-eat/, "Cereal"],
   [/^Babyfood/, "Baby food"],
   [/^Ice creams/, "Ice cream"],
+  [/^Soymilk/, "Soy milk"],
 ];
 
 /** First segments that only name a section of the catalogue: "Nuts, almonds". */

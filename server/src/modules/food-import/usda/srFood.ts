@@ -44,15 +44,16 @@ export function convertSrFood(
   macros: Partial<Macros>,
   portions: UsdaPortion[],
 ): FoodRecord {
-  const { name, brand, category, isBranded } = parseDescription(row.long_desc, row.manufacname);
+  const { name, brand, isBranded } = parseDescription(row.long_desc, row.manufacname);
   const servings = convertPortions(portions);
+  const [originalHead = ""] = row.long_desc.split(",");
   return {
     publisher: "usda",
     identifier: { extCode: row.ndb_no },
     source: getSource(row, isBranded),
     name,
     brand,
-    keywords: `${category} ${row.comname.replaceAll(PRODUCT_CODE_PATTERN, "")}`,
+    keywords: `${originalHead} ${row.comname.replaceAll(PRODUCT_CODE_PATTERN, "")}`,
     prominence: computeProminence(row, servings.length),
     basis: "100g",
     macros,
