@@ -8,8 +8,6 @@ import { Touchable } from "./Touchable";
 
 interface ListRowProps {
   title: string;
-  /** Follows the title on its line. */
-  tag?: ReactNode;
   subtitle?: ReactNode;
   leading?: ReactNode;
   /** Part of the row's touch area. A pressable row without it or `action` shows a chevron. */
@@ -22,7 +20,6 @@ interface ListRowProps {
 
 export function ListRow({
   title,
-  tag,
   subtitle,
   leading,
   trailing,
@@ -35,17 +32,9 @@ export function ListRow({
     <>
       {leading}
       <Column isFlexible gap="xxs">
-        <Row isWrapping style={styles.titleLine}>
-          <Text
-            variant="rowTitle"
-            color={isDestructive ? "danger" : "onSurface"}
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {tag}
-        </Row>
+        <Text variant="rowTitle" color={isDestructive ? "danger" : "onSurface"} numberOfLines={2}>
+          {title}
+        </Text>
         {typeof subtitle === "string" ? subtitle !== "" && <RowSubtitle text={subtitle} /> : subtitle}
       </Column>
       {hasChevron ? <Icon name="chevron-forward" size={18} color="onSurfaceVariant" /> : trailing}
@@ -85,7 +74,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  titleLine: { columnGap: spacing.sm },
-  title: { flexShrink: 1 },
   action: { marginLeft: -spacing.xs, marginRight: spacing.md },
 });
