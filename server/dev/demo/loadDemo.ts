@@ -1,9 +1,10 @@
-import { and, eq, getTableColumns, inArray, isNotNull } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 import type { PgInsertValue, PgTable } from "drizzle-orm/pg-core";
 import type { Database, Queryable } from "../../src/db/connection.ts";
 import { getOnlyRow } from "../../src/db/rows.ts";
 import { users } from "../../src/db/schema/auth.ts";
 import { foodEntries } from "../../src/db/schema/foodEntries.ts";
+import { taskRuns } from "../../src/db/schema/maintenance.ts";
 import { bodyMeasures } from "../../src/db/schema/measures.ts";
 import { type ProfileRow, profiles } from "../../src/db/schema/profiles.ts";
 import { results } from "../../src/db/schema/results.ts";
@@ -11,12 +12,12 @@ import { workouts } from "../../src/db/schema/workouts.ts";
 import { runAllTasks } from "../../src/maintenance/tasks.ts";
 import { rebuildRankings } from "../../src/modules/results/rebuild.ts";
 import { devConfig } from "../config.ts";
-import { generateUsers } from "./modelledUsers.ts";
 import { modelBenchmarks } from "./benchmarkModels.ts";
 import { insertCommunityResults } from "./communityResults.ts";
 import { generateCommunityWorkouts } from "./communityWorkouts.ts";
 import { generateMeals } from "./meals.ts";
 import { generateMeasures } from "./measures.ts";
+import { generateUsers } from "./modelledUsers.ts";
 import { createRandom } from "./random.ts";
 import { insertSquads } from "./squads.ts";
 import { DEMO_ABILITIES, generateTrainingYear } from "./trainingYear.ts";
@@ -24,6 +25,8 @@ import { DEMO_ABILITIES, generateTrainingYear } from "./trainingYear.ts";
 /** No identity provider has this address, so no one can sign in as a generated user. */
 const GENERATED_ISSUER = "https://generated.invalid";
 
+/** Its row in `task_runs` marks a completed load. */
+const TASK_NAME = "load_demo";
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1000;
 
@@ -87,20 +90,15 @@ async function insertDemoRows(tx: Queryable): Promise<void> {
 
 /** Loads the demo community once. A run that was interrupted is completed by the next. */
 export async function loadDemo(db: Database): Promise<void> {
-  const isGenerated = eq(users.issuer, GENERATED_ISSUER);
-  const generatedUserIds = db.select({ id: users.id }).from(users).where(isGenerated);
-  if (
-    (await db.$count(
-      profiles,
-      and(inArray(profiles.id, generatedUserIds), isNotNull(profiles.fitnessLevel)),
-    )) > 0
-  ) {
+  if ((await db.$count(taskRuns, eq(taskRuns.name, TASK_NAME))) > 0) {
     return;
   }
+
   console.log("Loading the demo community. This happens once.");
-  if ((await db.$count(users, isGenerated)) === 0) {
+  if ((await db.$count(users, eq(users.issuer, GENERATED_ISSUER))) === 0) {
     await db.transaction(insertDemoRows);
   }
   await rebuildRankings(db);
   await runAllTasks(db);
+  await db.insert(taskRuns).values({ name: TASK_NAME, startedAt: new Date() });
 }
