@@ -2,7 +2,7 @@ import type { WorkoutRow } from "../../src/db/schema/workouts.ts";
 import { SCORE_PER_ROUND } from "../../src/modules/results/score.ts";
 import type { ModelledWorkout, ScoreModel } from "./scoreModel.ts";
 
-const TAIL_POPULARITY = 0.02;
+const DEFAULT_POPULARITY = 0.02;
 
 /** Round estimates for recreational users. Fran is popular enough to be served from `score_distribution`. */
 const MODELS_BY_NAME: Record<string, ScoreModel> = {
@@ -44,7 +44,7 @@ function estimateModel({ scoring, durationS, maxRankedScoreNorm }: WorkoutRow): 
   if (durationS === null || maxRankedScoreNorm === null) {
     return undefined;
   }
-  const popularity = TAIL_POPULARITY;
+  const popularity = DEFAULT_POPULARITY;
   switch (scoring) {
     case "time": {
       const spread = Math.log(durationS / -maxRankedScoreNorm) / 4.5;

@@ -9,18 +9,21 @@ const HISTORY_DAY_COUNT = 400;
 const RETEST_PROBABILITY = 0.1;
 
 /** Scaling makes a workout easier by this many standard deviations. */
-const SCALING_ADVANTAGE = 1.3;
+const SCALED_ABILITY_OFFSET = 1.3;
 
 function generateAttempts(random: Random, user: ModelledUser, model: ModelledWorkout): NewResult[] {
   const rx = !needsScaling(user, model.workout);
-  const form = 0.35 * random.drawNormal() + (rx ? 0 : SCALING_ADVANTAGE);
+  const abilityOffset = 0.35 * random.drawNormal() + (rx ? 0 : SCALED_ABILITY_OFFSET);
   const daysAgo = random.drawInteger(0, HISTORY_DAY_COUNT);
-  const attempts = [{ daysAgo, form }];
+  const attempts = [{ daysAgo, abilityOffset }];
   if (random.drawBoolean(RETEST_PROBABILITY)) {
-    attempts.push({ daysAgo: daysAgo + random.drawInteger(60, 200), form: form - 0.3 });
+    attempts.push({ daysAgo: daysAgo + random.drawInteger(60, 200), abilityOffset: abilityOffset - 0.3 });
   }
   return attempts.map((attempt) =>
-    buildResult(user, model.workout, attempt.daysAgo, { ...modelScore(user, model, attempt.form), rx }),
+    buildResult(user, model.workout, attempt.daysAgo, {
+      ...modelScore(user, model, attempt.abilityOffset),
+      rx,
+    }),
   );
 }
 

@@ -5,13 +5,13 @@ import { createDemoId, type Random } from "./random.ts";
 import type { ModelledWorkout, ScoreModel } from "./scoreModel.ts";
 
 /** About 40 seconds of work. `text` follows the rep count. */
-interface Station {
+interface Exercise {
   movement: string;
   repCount: number;
   text: string;
 }
 
-const CARDIO_STATIONS: Station[] = [
+const CARDIO_EXERCISES: Exercise[] = [
   { movement: "Row", repCount: 12, text: "cal row" },
   { movement: "Air bike", repCount: 10, text: "cal air bike" },
   { movement: "Ski erg", repCount: 10, text: "cal ski" },
@@ -21,7 +21,7 @@ const CARDIO_STATIONS: Station[] = [
   { movement: "Box jump", repCount: 12, text: "box jumps (24/20 in)" },
 ];
 
-const STATIONS_BY_DOMAIN = {
+const EXERCISES_BY_DOMAIN = {
   strength: [
     { movement: "Deadlift", repCount: 8, text: "deadlifts (225/155 lb)" },
     { movement: "Front squat", repCount: 8, text: "front squats (135/95 lb)" },
@@ -39,7 +39,7 @@ const STATIONS_BY_DOMAIN = {
     { movement: "Handstand push-up", repCount: 6, text: "handstand push-ups" },
     { movement: "Push-up", repCount: 15, text: "push-ups" },
   ],
-} satisfies Partial<Record<Domain, Station[]>>;
+} satisfies Partial<Record<Domain, Exercise[]>>;
 
 const NAME_PREFIXES =
   `Monday Tuesday Wednesday Thursday Friday Saturday Sunday Sunrise Lunchtime Garage Midweek Holiday
@@ -101,17 +101,17 @@ function generateWorkout(random: Random, name: string, format: Format, authorId:
   const domains = ["strength", "power", "gymnastics"] as const;
   const domain = random.drawItem(domains);
   const otherDomain = random.drawItem(domains.filter((candidate) => candidate !== domain));
-  const stations = [CARDIO_STATIONS, STATIONS_BY_DOMAIN[domain], STATIONS_BY_DOMAIN[otherDomain]].map(
+  const exercises = [CARDIO_EXERCISES, EXERCISES_BY_DOMAIN[domain], EXERCISES_BY_DOMAIN[otherDomain]].map(
     random.drawItem,
   );
-  const lines = stations.map(({ repCount, text }) => `${repCount * format.repMultiplier} ${text}`);
+  const lines = exercises.map(({ repCount, text }) => `${repCount * format.repMultiplier} ${text}`);
   return {
     workout: {
       ...format.columns,
       id: createDemoId(name),
       name,
       description: [format.heading, ...lines].join("\n"),
-      movements: stations.map((station) => station.movement),
+      movements: exercises.map((exercise) => exercise.movement),
       domains: ["conditioning", domain],
       repUnit: "reps",
       visibility: "public",
@@ -123,7 +123,7 @@ function generateWorkout(random: Random, name: string, format: Format, authorId:
     },
     medians: format.medians,
     spread: format.spread,
-    repCount: format.repMultiplier * stations.reduce((sum, station) => sum + station.repCount, 0),
+    repCount: format.repMultiplier * exercises.reduce((sum, exercise) => sum + exercise.repCount, 0),
     // Log-normal: a few workouts have hundreds of users, and many have too few for a percentile.
     popularity: Math.min(0.2, 0.015 * Math.exp(1.1 * random.drawNormal())),
   };

@@ -31,15 +31,15 @@ function drawAge(random: Random): number {
 
 /** One general factor correlates all domains. Strength and power share a second one, which costs endurance. */
 function drawAbilities(random: Random, age: number): Abilities {
-  const general = 0.8 * random.drawNormal() + 0.25 - 0.03 * Math.abs(age - 27);
-  const build = 0.35 * random.drawNormal();
+  const generalFactor = 0.8 * random.drawNormal() + 0.25 - 0.03 * Math.abs(age - 27);
+  const strengthFactor = 0.35 * random.drawNormal();
   const drawAround = (mean: number): number => mean + 0.4 * random.drawNormal();
   return {
-    strength: drawAround(general + build),
-    power: drawAround(general + build),
-    endurance: drawAround(general - build),
-    gymnastics: drawAround(general),
-    conditioning: drawAround(general),
+    strength: drawAround(generalFactor + strengthFactor),
+    power: drawAround(generalFactor + strengthFactor),
+    endurance: drawAround(generalFactor - strengthFactor),
+    gymnastics: drawAround(generalFactor),
+    conditioning: drawAround(generalFactor),
   };
 }
 

@@ -42,8 +42,8 @@ export function needsScaling(user: ModelledUser, workout: WorkoutRow): boolean {
   return workout.movements.length > 1 && getAbility(user, workout) < -1.4;
 }
 
-/** Returns the user's score on a day when they are `form` standard deviations above their ability. */
-export function modelScore(user: ModelledUser, model: ModelledWorkout, form: number): ResultChanges {
+/** Returns the user's score on a day when they are `abilityOffset` standard deviations above their ability. */
+export function modelScore(user: ModelledUser, model: ModelledWorkout, abilityOffset: number): ResultChanges {
   const {
     workout,
     medians,
@@ -52,7 +52,7 @@ export function modelScore(user: ModelledUser, model: ModelledWorkout, form: num
   } = model;
   const median = medians[user.sex === "female" ? 0 : 1];
   // The limit keeps the best generated scores within human reach.
-  const performance = 3.5 * Math.tanh((1.1 * getAbility(user, workout) + form) / 3.5);
+  const performance = 3.5 * Math.tanh((1.1 * getAbility(user, workout) + abilityOffset) / 3.5);
   const amount = median * Math.max(0.05, 1 + spread * performance);
   switch (workout.scoring) {
     case "time": {

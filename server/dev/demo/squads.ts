@@ -17,14 +17,26 @@ interface SquadPlan {
   /** The generated users, without the demo user. */
   generatedUserCount: number;
   /** The probability that a member also did a workout of the demo user. */
-  attendance: number;
+  participationProbability: number;
   /** How many days before the demo user a member may have done that workout. */
   maxDayOffset: number;
 }
 
 const SQUAD_PLANS: SquadPlan[] = [
-  { name: "6 AM crew", isOwnedByDemo: true, generatedUserCount: 11, attendance: 0.4, maxDayOffset: 0 },
-  { name: "Garage gym club", isOwnedByDemo: false, generatedUserCount: 6, attendance: 0.5, maxDayOffset: 3 },
+  {
+    name: "6 AM crew",
+    isOwnedByDemo: true,
+    generatedUserCount: 11,
+    participationProbability: 0.4,
+    maxDayOffset: 0,
+  },
+  {
+    name: "Garage gym club",
+    isOwnedByDemo: false,
+    generatedUserCount: 6,
+    participationProbability: 0.5,
+    maxDayOffset: 3,
+  },
 ];
 
 interface DemoData {
@@ -47,7 +59,7 @@ function generateMemberResults(
     const daysAgo =
       differenceInCalendarDays(now, parseISO(demoResult.performedOn)) +
       random.drawInteger(0, plan.maxDayOffset);
-    if (!model || daysAgo > ACTIVE_DAY_COUNT || !random.drawBoolean(plan.attendance)) {
+    if (!model || daysAgo > ACTIVE_DAY_COUNT || !random.drawBoolean(plan.participationProbability)) {
       return [];
     }
     const score = modelScore(user, model, 0.3 * random.drawNormal());

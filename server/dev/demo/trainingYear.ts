@@ -60,7 +60,7 @@ const NOTES = [
 const FIXED_WEEKLY_OFFSETS = [0, 1, 3];
 const OPTIONAL_WEEKLY_OFFSET = 5;
 
-interface Session {
+interface TrainingSession {
   model: ModelledWorkout;
   daysAgo: number;
   fields?: ResultChanges;
@@ -75,8 +75,8 @@ function getModel(models: ModelledWorkout[], name: string): ModelledWorkout {
 }
 
 /** Three or four days a week. A training day without a benchmark gets a community workout. */
-function planSessions(random: Random, models: ModelledWorkout[]): Session[] {
-  const sessions: Session[] = FIXED_RESULTS.map(([name, daysAgo, fields]) => ({
+function planSessions(random: Random, models: ModelledWorkout[]): TrainingSession[] {
+  const sessions: TrainingSession[] = FIXED_RESULTS.map(([name, daysAgo, fields]) => ({
     model: getModel(models, name),
     daysAgo,
     fields,
@@ -110,9 +110,13 @@ function buildSets(user: ModelledUser, workoutName: string, loadKg: number): Res
   }));
 }
 
-function generateFields(random: Random, user: ModelledUser, { model, daysAgo }: Session): ResultChanges {
-  const form = 0.08 * random.drawNormal() - (YEARLY_PROGRESS * daysAgo) / DAY_COUNT;
-  const score = modelScore(user, model, form);
+function generateFields(
+  random: Random,
+  user: ModelledUser,
+  { model, daysAgo }: TrainingSession,
+): ResultChanges {
+  const abilityOffset = 0.08 * random.drawNormal() - (YEARLY_PROGRESS * daysAgo) / DAY_COUNT;
+  const score = modelScore(user, model, abilityOffset);
   if (score.loadKg) {
     return { sets: buildSets(user, model.workout.name, score.loadKg) };
   }

@@ -13,7 +13,7 @@ type FoodSnapshot = Pick<FoodEntryRow, "name" | "brand" | "nutrition" | "serving
 
 const ONE_SERVING: Amount = { quantity: 1, unit: "serving" };
 
-function matchOwnEntry(userId: string, entryId: string): SQL | undefined {
+function isOwnEntry(userId: string, entryId: string): SQL | undefined {
   return and(eq(foodEntries.id, entryId), eq(foodEntries.userId, userId));
 }
 
@@ -47,7 +47,7 @@ export function createFoodEntry(
   const { id, foodId, eatenOn, meal, amount = ONE_SERVING } = input;
   return db.transaction(async (tx) => {
     await lockProfile(tx, userId);
-    const [existingEntry] = await tx.select().from(foodEntries).where(matchOwnEntry(userId, id));
+    const [existingEntry] = await tx.select().from(foodEntries).where(isOwnEntry(userId, id));
     if (existingEntry) {
       return { entry: existingEntry, isCreated: false };
     }
@@ -73,7 +73,7 @@ export function updateFoodEntry(
 ): Promise<FoodEntryRow> {
   return db.transaction(async (tx) => {
     await lockProfile(tx, userId);
-    const [entry] = await tx.select().from(foodEntries).where(matchOwnEntry(userId, entryId));
+    const [entry] = await tx.select().from(foodEntries).where(isOwnEntry(userId, entryId));
     if (!entry) {
       throw createNotFoundError("food entry", entryId);
     }
@@ -94,7 +94,7 @@ export function updateFoodEntry(
 export function deleteFoodEntry(db: Queryable, userId: string, entryId: string): Promise<void> {
   return db.transaction(async (tx) => {
     await lockProfile(tx, userId);
-    const { rowCount } = await tx.delete(foodEntries).where(matchOwnEntry(userId, entryId));
+    const { rowCount } = await tx.delete(foodEntries).where(isOwnEntry(userId, entryId));
     if (rowCount === 0) {
       throw createNotFoundError("food entry", entryId);
     }

@@ -1,13 +1,10 @@
 import { eq, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { definePreparedQuery } from "../../db/preparedStatements.ts";
-import { getOnlyRow } from "../../db/rows.ts";
 import { users } from "../../db/schema/auth.ts";
 import { type ProfileRow, profiles } from "../../db/schema/profiles.ts";
 import { ApiError } from "../../http/errors.ts";
-import { updateRankings } from "../results/rankings.ts";
 import { isAnyUser } from "../results/scope.ts";
-import type { ProfileInput } from "./schemas.ts";
 
 export async function findProfile(db: Queryable, userId: string): Promise<ProfileRow | null> {
   const [profile] = await db.select().from(profiles).where(eq(profiles.id, userId));
@@ -52,17 +49,4 @@ export async function lockProfiles(tx: Queryable, userIds: string[]): Promise<vo
     .where(isAnyUser(profiles.id, userIds))
     .orderBy(profiles.id)
     .for("no key update");
-}
-
-/** Leaderboards filter by sex and birth year, and percentiles depend on sex. The upsert takes the profile lock. */
-export function saveProfile(db: Queryable, userId: string, input: ProfileInput): Promise<ProfileRow> {
-  return db.transaction(async (tx) => {
-    await lockUser(tx, userId);
-    await tx
-      .insert(profiles)
-      .values({ id: userId, ...input })
-      .onConflictDoUpdate({ target: profiles.id, set: input });
-    await updateRankings(tx, { userIds: [userId] });
-    return tx.select().from(profiles).where(eq(profiles.id, userId)).then(getOnlyRow);
-  });
 }

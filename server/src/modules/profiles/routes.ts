@@ -1,6 +1,7 @@
 import { defineRoute } from "../../http/route.ts";
 import { deleteAccount } from "./accountDeletion.ts";
-import { findProfile, saveProfile } from "./queries.ts";
+import { saveProfile } from "./commands.ts";
+import { findProfile } from "./queries.ts";
 import { accountSchema, profileInputSchema } from "./schemas.ts";
 
 export const profileRoutes = [
