@@ -1,11 +1,13 @@
+import { mealEnum } from "../../src/db/schema/foodEntries.ts";
 import type { foods } from "../../src/db/schema/foods.ts";
 import { computePortion } from "../../src/modules/food-entries/portion.ts";
+import { capitalizeText } from "../../src/modules/food-import/text.ts";
 import type { Random } from "../demo/random.ts";
 import { getHistoryDate } from "./dates.ts";
 import { getId } from "./ids.ts";
 import type { Row } from "./jobs.ts";
 import { TRACKING_USER_INTERVAL } from "./sizes.ts";
-import { capitalize, drawZipfIndex, drawZipfItem, getProperName } from "./words.ts";
+import { drawZipfIndex, drawZipfItem, getProperName } from "./words.ts";
 
 export type FoodTemplate = Pick<
   typeof foods.$inferSelect,
@@ -13,7 +15,7 @@ export type FoodTemplate = Pick<
 >;
 
 export const TRACKED_DAY_COUNT = 10;
-const MEALS = ["breakfast", "lunch", "dinner", "snacks"];
+const MEALS = mealEnum.enumValues;
 
 const BRAND_SUFFIXES = ["", "", "", "'s", " Farms", " Foods", " Market", " Kitchen", " Valley", " Bakery"];
 const RESTAURANT_SUFFIXES = ["'s", " Grill", " Burger", " Pizza", " Cafe", " Diner", " Chicken", " Coffee"];
@@ -33,7 +35,7 @@ function drawProductName(random: Random, template: FoodTemplate): string {
     drawZipfItem(random, DESCRIPTORS, 6),
   );
   const detail = details.length > 0 ? [random.drawItem(details)] : [];
-  return capitalize([...new Set(descriptors), ...detail, head].join(" ").toLowerCase()).slice(0, 120);
+  return capitalizeText([...new Set(descriptors), ...detail, head].join(" ").toLowerCase()).slice(0, 120);
 }
 
 function drawBrand(random: Random, brandCount: number, suffixes: string[]): string {

@@ -4,12 +4,12 @@ import type { Random } from "../demo/random.ts";
 import { getHistoryDate, HISTORY_DAY_COUNT } from "./dates.ts";
 import { getId } from "./ids.ts";
 import type { Row } from "./jobs.ts";
-import { RESULTS_PER_USER, type Sizes, VETERAN_USER_INDEX, WORKOUTS_PER_USER } from "./sizes.ts";
+import { RESULTS_PER_USER, type Sizes, LONGEST_HISTORY_USER_INDEX, WORKOUTS_PER_USER } from "./sizes.ts";
 import { isFemale } from "./users.ts";
 import { drawZipfIndex, drawZipfItem, getItem } from "./words.ts";
 import { getScoredWorkout, isPrivate, PASS_FAIL_WORKOUT_INDEX, type ScoredWorkout } from "./workouts.ts";
 
-const VETERAN_RESULT_COUNT = 5000;
+const LONGEST_HISTORY_RESULT_COUNT = 5000;
 const ACTIVE_USER_SHARE = 0.4;
 
 /** `performance` is the distance from the average in standard deviations. */
@@ -29,6 +29,11 @@ export function createScore({ scoring }: Pick<ScoredWorkout, "scoring">, perform
   }
 }
 
+export function drawPublicWorkout(random: Random, sizes: Sizes): ScoredWorkout {
+  const workoutIndex = drawZipfIndex(random, sizes.workoutCount, 50);
+  return getScoredWorkout(isPrivate(workoutIndex) ? workoutIndex - 1 : workoutIndex);
+}
+
 /** A fifth are benchmarks, a fifth are the user's own, and the rest follow Zipf's law over all community workouts. */
 function drawWorkout(
   random: Random,
@@ -42,8 +47,7 @@ function drawWorkout(
   if (random.drawBoolean(0.25)) {
     return getScoredWorkout(userIndex + sizes.userCount * random.drawInteger(0, WORKOUTS_PER_USER - 1));
   }
-  const workoutIndex = drawZipfIndex(random, sizes.workoutCount, 50);
-  return getScoredWorkout(isPrivate(workoutIndex) ? workoutIndex - 1 : workoutIndex);
+  return drawPublicWorkout(random, sizes);
 }
 
 /** Every second user is on the leaderboard of `benchmarks[0]`, and every fifth on the pass/fail one. */
@@ -55,7 +59,7 @@ function drawWorkouts(
 ): ScoredWorkout[] {
   // The mean of this log-normal distribution is RESULTS_PER_USER.
   const drawnCount = Math.min(1000, Math.ceil(RESULTS_PER_USER * Math.exp(random.drawNormal() - 0.5)));
-  const resultCount = userIndex === VETERAN_USER_INDEX ? VETERAN_RESULT_COUNT : drawnCount;
+  const resultCount = userIndex === LONGEST_HISTORY_USER_INDEX ? LONGEST_HISTORY_RESULT_COUNT : drawnCount;
   const workouts: ScoredWorkout[] = [];
   if (largestBenchmark && userIndex % 2 === 0) {
     workouts.push(...Array<ScoredWorkout>(Math.ceil(resultCount / 20)).fill(largestBenchmark));
@@ -86,7 +90,7 @@ export function generateResults(
     const score = computeScore(workout, createScore(workout, ability + 0.5 * random.drawNormal()));
     const performedOn = getHistoryDate(lastDaysAgo + random.drawInteger(0, activeDayCount - 1));
     return {
-      id: getId("result", userIndex * VETERAN_RESULT_COUNT + index),
+      id: getId("result", userIndex * LONGEST_HISTORY_RESULT_COUNT + index),
       user_id: userId,
       workout_id: workout.id,
       performed_on: performedOn,

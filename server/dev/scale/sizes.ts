@@ -10,7 +10,7 @@ export const RESULTS_PER_USER = 40;
 export const WORKOUTS_PER_USER = 8;
 
 /** The user with this index has 5,000 results and ten years of measurements. */
-export const VETERAN_USER_INDEX = 0;
+export const LONGEST_HISTORY_USER_INDEX = 0;
 
 /** Every user whose index is a multiple of this tracks food and body measures. */
 export const TRACKING_USER_INTERVAL = 20;

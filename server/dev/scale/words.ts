@@ -1,3 +1,4 @@
+import { capitalizeText } from "../../src/modules/food-import/text.ts";
 import type { Random } from "../demo/random.ts";
 import { hashInteger } from "./ids.ts";
 
@@ -22,10 +23,6 @@ export function drawZipfItem<Item>(random: Random, items: readonly Item[], offse
   return getItem(items, drawZipfIndex(random, items.length, offset));
 }
 
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** A pronounceable proper name, such as "Brelaton". These stand for gyms, people and brands: the long tail of words. */
 export function getProperName(index: number): string {
   let remainder = hashInteger(index + 1);
@@ -34,5 +31,5 @@ export function getProperName(index: number): string {
     remainder = Math.floor(remainder / choices.length);
     return part;
   });
-  return capitalize(parts.join(""));
+  return capitalizeText(parts.join(""));
 }

@@ -38,8 +38,14 @@ export const workoutImporter: FileImporter = {
   fileName: "workouts.csv",
   requiredColumns: ["id", "name", "scoring"],
   optionalColumns: [
-    ...["description", "movements", "domains", "time_cap_s", "duration_s"],
-    ...["rep_unit", "visibility", "author_id"],
+    "description",
+    "movements",
+    "domains",
+    "time_cap_s",
+    "duration_s",
+    "rep_unit",
+    "visibility",
+    "author_id",
   ],
   async importBatch(tx, rows) {
     const movementNames = await getMovementNames(tx);

@@ -34,8 +34,17 @@ function getPosition(entry: Entry): Position {
 
 const { timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey } = results;
 const ENTRY_COLUMNS = {
-  ...{ userId: results.userId, displayName: profiles.displayName },
-  ...{ timeS, rounds, reps, loadKg, passed, isCapped, rx, performedOn, sortKey },
+  userId: results.userId,
+  displayName: profiles.displayName,
+  timeS,
+  rounds,
+  reps,
+  loadKg,
+  passed,
+  isCapped,
+  rx,
+  performedOn,
+  sortKey,
 };
 
 function listEntries(db: Queryable, condition: SQL | undefined): Promise<Entry[]> {
