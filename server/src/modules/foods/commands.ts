@@ -7,16 +7,16 @@ import { lockProfile } from "../profiles/queries.ts";
 import { normalizeBarcode } from "./barcode.ts";
 import { convertToPer100g, DEFAULT_SERVING_LABEL, macrosPer100Schema } from "./nutrition.ts";
 import { findFoodByBarcode, findVisibleFood, getVisibleFood } from "./queries.ts";
-import type { Food, FoodChanges, FoodInput, Nutrition, Serving } from "./schemas.ts";
+import type { Food, FoodChanges, FoodInput, Nutrition } from "./schemas.ts";
 
-type FoodColumns = Nutrition & { name: string; brand: string | null; servings: Serving[] };
+type FoodColumns = Nutrition & Pick<Food, "source" | "name" | "brand" | "servings">;
 
 interface FoodCreation {
   food: Food;
   outcome: "created" | "replayed" | "duplicate_barcode";
 }
 
-function convertToColumns(changes: FoodChanges): FoodColumns {
+function convertToColumns(changes: FoodChanges, hasBarcode: boolean): FoodColumns {
   const { name, brand, basis, servingSize, servingLabel, kcal, proteinG, carbsG, fatG } = changes;
   const macros = { kcal, proteinG, carbsG, fatG };
   const nutrition =
@@ -26,7 +26,13 @@ function convertToColumns(changes: FoodChanges): FoodColumns {
   }
   const serving = { label: servingLabel ?? DEFAULT_SERVING_LABEL, size: servingSize ?? null };
   const servings = basis === "serving" || servingSize ? [serving] : [];
-  return { name, brand: brand || null, servings, ...nutrition };
+  return {
+    source: hasBarcode || brand ? "grocery" : "common",
+    name,
+    brand: brand || null,
+    servings,
+    ...nutrition,
+  };
 }
 
 async function findExistingFood(
@@ -53,9 +59,8 @@ export function createFood(db: Queryable, userId: string, input: FoodInput): Pro
     const { rowCount } = await tx
       .insert(foods)
       .values({
-        ...convertToColumns(input),
+        ...convertToColumns(input, Boolean(input.barcode)),
         id: input.id,
-        source: input.barcode || input.brand ? "grocery" : "common",
         publisher: "user",
         barcode: input.barcode ? normalizeBarcode(input.barcode) : null,
         contributedBy: userId,
@@ -83,6 +88,9 @@ export async function updateFood(
   if (!food.isEditable) {
     throw new ApiError("not_author", "Only the user who added a food can change it.");
   }
-  await db.update(foods).set(convertToColumns(changes)).where(eq(foods.id, foodId));
+  await db
+    .update(foods)
+    .set(convertToColumns(changes, food.barcode !== null))
+    .where(eq(foods.id, foodId));
   return getVisibleFood(db, userId, foodId);
 }

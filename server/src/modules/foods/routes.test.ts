@@ -165,6 +165,14 @@ describe("correcting a food", () => {
     expect(await getProduct(otherUser, food.barcode)).toMatchObject({ nutrition: { kcal: 370 } });
   });
 
+  test("moves a private food to the grocery source when it gains a brand", async () => {
+    const food = await createFood(user, { brand: null });
+
+    const response = await user.api.patch(`/foods/${food.id}`).send(buildFoodInput({ brand: "Acme" }));
+
+    expect([food.source, response.body.source]).toEqual(["common", "grocery"]);
+  });
+
   test("rejects a correction by another user", async () => {
     const food = await createFood(user, { barcode: generateBarcode() });
 
