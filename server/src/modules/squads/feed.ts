@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { profiles } from "../../db/schema/profiles.ts";
 import { bestResults } from "../../db/schema/rankings.ts";
@@ -37,11 +37,10 @@ const activityColumns = {
   createdAt: results.createdAt,
 };
 
-function isInFeed(): SQL | undefined {
-  return and(
-    gte(results.performedOn, sql`${getLatestCurrentDate()}::date - ${FEED_DAY_COUNT}::integer`),
-    eq(workouts.visibility, "public"),
-  );
+const IS_PUBLIC = eq(workouts.visibility, "public");
+
+function isInFeedPeriod(): SQL {
+  return gte(results.performedOn, sql`${getLatestCurrentDate()}::date - ${FEED_DAY_COUNT}::integer`);
 }
 
 export async function getLatestActivityBySquadId(
@@ -53,7 +52,7 @@ export async function getLatestActivityBySquadId(
     .select({ id: results.id })
     .from(results)
     .innerJoin(workouts, eq(workouts.id, results.workoutId))
-    .where(and(eq(results.userId, squadMembers.userId), isInFeed()))
+    .where(and(eq(results.userId, squadMembers.userId), isInFeedPeriod(), IS_PUBLIC))
     .orderBy(...NEWEST_RESULT_FIRST)
     .limit(1);
   const rows = await db
@@ -96,14 +95,22 @@ export async function listFeed(
   squadId: string,
   cursor: string | undefined,
 ): Promise<Page<SquadFeedItem>> {
+  // Sorting the index entries first leaves only one page of results and workouts to be read from their tables.
+  const sortedKeys = db
+    .select({ performedOn: results.performedOn, createdAt: results.createdAt, id: results.id })
+    .from(squadMembers)
+    .innerJoin(results, eq(results.userId, squadMembers.userId))
+    .where(and(eq(squadMembers.squadId, squadId), isInFeedPeriod(), isAfterResultCursor(cursor)))
+    .orderBy(...NEWEST_RESULT_FIRST)
+    .as("sorted_keys");
   const rows = await db
     .select(activityColumns)
-    .from(squadMembers)
-    .innerJoin(profiles, eq(profiles.id, squadMembers.userId))
-    .innerJoin(results, eq(results.userId, squadMembers.userId))
+    .from(sortedKeys)
+    .innerJoin(results, eq(results.id, sortedKeys.id))
+    .innerJoin(profiles, eq(profiles.id, results.userId))
     .innerJoin(workouts, eq(workouts.id, results.workoutId))
-    .where(and(eq(squadMembers.squadId, squadId), isInFeed(), isAfterResultCursor(cursor)))
-    .orderBy(...NEWEST_RESULT_FIRST)
+    .where(IS_PUBLIC)
+    .orderBy(desc(sortedKeys.performedOn), desc(sortedKeys.createdAt), desc(sortedKeys.id))
     .limit(PAGE_SIZE + 1);
   const page = createResultPage(rows, PAGE_SIZE);
   return { ...page, items: await addSquadRanks(db, squadId, page.items) };
