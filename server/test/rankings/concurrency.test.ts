@@ -67,3 +67,12 @@ test("lists the best result under the new sex when results race a profile change
   const items = await getItems(user, `/leaderboard/${workout.id}`, { sex: "male" });
   expect(items).toMatchObject([{ userId: user.userId, reps: 10 }]);
 });
+
+test("completes rebuilds that start at once", async () => {
+  const { user, workout } = await createUserAndWorkout();
+  await createResult(user, workout.id, { reps: 7 });
+
+  await Promise.all([rebuildRankings(server.db), rebuildRankings(server.db), rebuildRankings(server.db)]);
+
+  expect(await listRecordReps(user)).toEqual([7]);
+});

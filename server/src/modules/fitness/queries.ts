@@ -4,11 +4,17 @@ import { domainScores } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
 import { domainEnum, type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
 import { listBenchmarks } from "../catalogue/queries.ts";
+import { updatePercentiles } from "../leaderboards/percentiles.ts";
 import { findProfile, lockProfile } from "../profiles/queries.ts";
 import { listResultsWhere, type ResultWithWorkout } from "../results/queries.ts";
-import { updateComparisons } from "../results/rankings.ts";
 import type { Domain, DomainFitness, Fitness } from "./schemas.ts";
-import { MIN_SCORED_DOMAIN_COUNT, selectDomainResults, selectRecentBestResults } from "./scores.ts";
+import {
+  isRecentResult,
+  MIN_SCORED_DOMAIN_COUNT,
+  selectDomainResults,
+  selectRecentBestResults,
+  updateFitnessScores,
+} from "./scores.ts";
 import { getStrengthsAndWeaknesses } from "./strengths.ts";
 
 const SUGGESTIONS_PER_DOMAIN = 3;
@@ -35,11 +41,12 @@ function listUntriedBenchmarks(db: Queryable, userId: string): Promise<WorkoutRo
   );
 }
 
-/** Recomputes and stores the user's percentiles and scores, so that they follow the community and the calendar. */
+/** Recomputes and stores the user's recent percentiles and scores, so that they follow the community and the calendar. */
 export function refreshFitness(db: Queryable, userId: string): Promise<Fitness> {
   return db.transaction(async (tx) => {
     await lockProfile(tx, userId);
-    await updateComparisons(tx, { userIds: [userId] });
+    await updatePercentiles(tx, { userIds: [userId] }, { condition: isRecentResult() });
+    await updateFitnessScores(tx, [userId]);
     const profile = await findProfile(tx, userId);
     const scores = await tx
       .select()

@@ -6,7 +6,7 @@ export const fitnessRoutes = [
   defineRoute({
     operationId: "getFitness",
     summary:
-      "Recompute and get the caller's fitness level and domain scores; also updates their results' percentiles",
+      "Recompute and get the caller's fitness level and domain scores; also updates their recent percentiles",
     method: "get",
     path: "/me/fitness",
     responses: { 200: fitnessSchema },

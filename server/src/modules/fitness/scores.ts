@@ -11,14 +11,18 @@ const RESULTS_PER_DOMAIN = 3;
 const RESULT_LIFETIME_DAYS = 365;
 const MAX_SCORE = 99;
 
+/** The condition for a result that is recent enough to count towards a domain score. */
+export function isRecentResult(): SQL {
+  return sql`results.performed_on >= ${getLatestCurrentDate()}::date - ${RESULT_LIFETIME_DAYS}::integer`;
+}
+
 /** Selects each user's best ranked result on each workout in the last 365 days. Of equal ones, the latest expires last. */
 export function selectRecentBestResults(userIds: string[]): SQL {
   return sql`
     select distinct on (user_id, workout_id)
       id as result_id, user_id, workout_id, percentile, performed_on + ${RESULT_LIFETIME_DAYS}::integer as expires_on
     from results
-    where ${isAnyUser(results.userId, userIds)} and is_ranked
-      and performed_on >= ${getLatestCurrentDate()}::date - ${RESULT_LIFETIME_DAYS}::integer
+    where ${isAnyUser(results.userId, userIds)} and is_ranked and ${isRecentResult()}
     order by user_id, workout_id, sort_key, performed_on desc, id
   `;
 }

@@ -1,4 +1,4 @@
-import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { scoreDistribution } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
@@ -47,7 +47,7 @@ export const PERCENTILE: SQL = sql`coalesce(${lookUpPercentile(scoreDistribution
 export async function updatePercentiles(
   tx: Queryable,
   scope: ResultScope,
-  percentile = PERCENTILE,
+  { percentile = PERCENTILE, condition }: { percentile?: SQL; condition?: SQL } = {},
 ): Promise<void> {
   await executeForUsers(
     tx,
@@ -57,7 +57,7 @@ export async function updatePercentiles(
       select results.id, percentile as stored_percentile, case when is_ranked then ${percentile} end as percentile
       from results
       ${joinProfiles(scope)}
-      where ${isInScope(results, scope)}
+      where ${and(isInScope(results, scope), condition)}
     )
     update results set percentile = computed.percentile
     from computed

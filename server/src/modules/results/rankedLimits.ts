@@ -6,10 +6,7 @@ import { runTask } from "../../maintenance/runTask.ts";
 import { scoreDistributionTask } from "../leaderboards/percentiles.ts";
 import { lockProfiles } from "../profiles/queries.ts";
 import { updateRankings } from "./rankings.ts";
-import { isAnyUser } from "./scope.ts";
-
-/** A request of a user in the batch waits for the whole batch. */
-const BATCH_USER_COUNT = 250;
+import { BATCH_USER_COUNT, isAnyUser } from "./scope.ts";
 
 /** The SQL form of `isRanked` in `computeScore`. */
 const IS_WITHIN_LIMIT = sql<boolean>`coalesce(${results.scoreNorm} <= ${workouts.maxRankedScoreNorm}, true)`;

@@ -11,17 +11,12 @@ export async function updateRecords(tx: Queryable, scope: ResultScope): Promise<
   await updateBestResults(tx, scope);
 }
 
-/** Updates what also depends on other users' results and on the date. Requires the users' profile locks. */
-export async function updateComparisons(tx: Queryable, scope: ResultScope): Promise<void> {
-  await updatePercentiles(tx, scope);
-  await updateFitnessScores(tx, scope.userIds);
-}
-
 /**
  * Updates PRs, best results, percentiles, domain scores and fitness levels. Requires the users' profile locks.
  * It writes only those users' rows, so the transactions of different users never wait for each other.
  */
 export async function updateRankings(tx: Queryable, scope: ResultScope): Promise<void> {
   await updateRecords(tx, scope);
-  await updateComparisons(tx, scope);
+  await updatePercentiles(tx, scope);
+  await updateFitnessScores(tx, scope.userIds);
 }

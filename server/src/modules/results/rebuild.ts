@@ -11,11 +11,10 @@ import {
   scoreDistributionTask,
   updatePercentiles,
 } from "../leaderboards/percentiles.ts";
-import { updateRecords } from "./rankings.ts";
 import { lockProfiles } from "../profiles/queries.ts";
+import { updateRecords } from "./rankings.ts";
+import { BATCH_USER_COUNT } from "./scope.ts";
 
-/** A request of a user in the batch waits for the whole batch. */
-const BATCH_USER_COUNT = 250;
 const CONCURRENT_BATCH_COUNT = 4;
 
 const FULL_DISTRIBUTION = sql.identifier("full_score_distribution");
@@ -46,7 +45,9 @@ async function* listUserIdBatches(db: Database): AsyncGenerator<string[]> {
       .where(lastUserId === undefined ? undefined : gt(profiles.id, lastUserId))
       .orderBy(profiles.id)
       .limit(BATCH_USER_COUNT);
-    yield batch.map((profile) => profile.id);
+    if (batch.length > 0) {
+      yield batch.map((profile) => profile.id);
+    }
     lastUserId = batch.at(-1)?.id;
   } while (lastUserId !== undefined);
 }
@@ -70,11 +71,7 @@ async function updateAllUsers(
   await pMap(listUserIdBatches(db), updateBatch, { concurrency: CONCURRENT_BATCH_COUNT });
 }
 
-/** Derives all rankings after a bulk load of results. Safe to repeat, also while servers are running. */
-export async function rebuildRankings(
-  db: Database,
-  reportProgress: (message: string) => void = () => undefined,
-): Promise<void> {
+async function updateAllRankings(db: Database, reportProgress: (message: string) => void): Promise<void> {
   await db.execute(sql`analyze profiles, workouts, results`);
   await updateAllUsers(
     db,
@@ -88,10 +85,22 @@ export async function rebuildRankings(
   await updateAllUsers(
     db,
     async (tx, userIds) => {
-      await updatePercentiles(tx, { userIds }, BULK_PERCENTILE);
+      await updatePercentiles(tx, { userIds }, { percentile: BULK_PERCENTILE });
       await updateFitnessScores(tx, userIds);
     },
     (percent) => reportProgress(`Building percentiles and fitness levels: ${percent}%`),
   );
   await dropFullDistribution(db);
+}
+
+/** Derives all rankings after a bulk load of results. Safe to repeat, also while servers are running. */
+export async function rebuildRankings(
+  db: Database,
+  reportProgress: (message: string) => void = () => undefined,
+): Promise<void> {
+  // Rebuilds share the full distribution's table, so a second one waits. The transaction only holds the lock.
+  await db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('rebuild_rankings'))`);
+    await updateAllRankings(db, reportProgress);
+  });
 }

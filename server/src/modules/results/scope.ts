@@ -3,6 +3,9 @@ import type { Queryable } from "../../db/connection.ts";
 import { executePrepared } from "../../db/preparedStatements.ts";
 import { profiles } from "../../db/schema/profiles.ts";
 
+/** The users that one transaction of a bulk update locks. A request of one of them waits for the whole batch. */
+export const BATCH_USER_COUNT = 250;
+
 /** The results whose derived data a statement updates: one user's for a request, a batch of users' for a rebuild. */
 export interface ResultScope {
   userIds: string[];
