@@ -1,8 +1,7 @@
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import type { Queryable } from "../../db/connection.ts";
 import { results } from "../../db/schema/results.ts";
 import { BEST_RESULT_FIRST } from "../results/personalRecord.ts";
-import { executeForUsers, isInScope, joinProfiles, type ResultScope } from "../results/scope.ts";
+import { isInScope, joinProfiles, type ResultScope } from "../results/scope.ts";
 
 /** Returns an insert without a conflict clause. `source` has the columns of `results`. */
 export function insertBestResults(source: SQLWrapper, scope: ResultScope): SQL {
@@ -17,24 +16,23 @@ export function insertBestResults(source: SQLWrapper, scope: ResultScope): SQL {
 }
 
 /** Unlike a PR, a best result can be a failed attempt: the users who passed are compared with those who did not. */
-export async function updateBestResults(tx: Queryable, scope: ResultScope): Promise<void> {
-  await executeForUsers(
-    tx,
-    scope.userIds,
-    sql`
-    delete from best_results
-    where result_id in (select id from results where ${isInScope(results, scope)} and not is_ranked)
-  `,
-  );
-  await executeForUsers(
-    tx,
-    scope.userIds,
-    sql`
+export function upsertBestResults(scope: ResultScope): SQL {
+  return sql`
     ${insertBestResults(results, scope)}
     on conflict (user_id, workout_id) do update
     set (result_id, sort_key, performed_on, sex, birth_year) =
       (excluded.result_id, excluded.sort_key, excluded.performed_on, excluded.sex, excluded.birth_year)
     where stored is distinct from excluded
-  `,
-  );
+  `;
+}
+
+/** Returns the statement that deletes the rows for which `upsertBestResults` finds no ranked result. */
+export function deleteUnrankedBestResults(scope: ResultScope): SQL {
+  return sql`
+    delete from best_results
+    where (user_id, workout_id) in (
+      select user_id, workout_id from results where ${isInScope(results, scope)}
+      group by user_id, workout_id having not bool_or(is_ranked)
+    )
+  `;
 }

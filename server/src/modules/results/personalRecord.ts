@@ -1,7 +1,6 @@
-import { sql } from "drizzle-orm";
-import type { Queryable } from "../../db/connection.ts";
+import { type SQL, sql } from "drizzle-orm";
 import { results } from "../../db/schema/results.ts";
-import { executeForUsers, isInScope, type ResultScope } from "./scope.ts";
+import { isInScope, type ResultScope } from "./scope.ts";
 
 /** Orders one user's results on one workout: the better score, then the earlier result. */
 export const BEST_RESULT_FIRST = sql`results.sort_key, results.performed_on, results.created_at, results.id`;
@@ -13,17 +12,13 @@ export const IS_PERSONAL_RECORD = sql`${IS_ELIGIBLE} and 1 = row_number() over (
   partition by user_id, workout_id, ${IS_ELIGIBLE} order by ${BEST_RESULT_FIRST}
 )`;
 
-/** Marks each user's best result on each workout, and no other, as the personal record. */
-export async function updatePersonalRecords(tx: Queryable, scope: ResultScope): Promise<void> {
-  await executeForUsers(
-    tx,
-    scope.userIds,
-    sql`
+/** Returns the statement that marks each user's best result on each workout, and no other, as the personal record. */
+export function markPersonalRecords(scope: ResultScope): SQL {
+  return sql`
     update results set is_pr = computed.is_pr
     from (
       select id, is_pr as was_pr, ${IS_PERSONAL_RECORD} as is_pr from results where ${isInScope(results, scope)}
     ) as computed
     where results.id = computed.id and computed.is_pr <> computed.was_pr
-  `,
-  );
+  `;
 }

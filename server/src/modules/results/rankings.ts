@@ -1,14 +1,21 @@
+import { sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { updateFitnessScores } from "../fitness/scores.ts";
-import { updateBestResults } from "../leaderboards/bestResults.ts";
+import { deleteUnrankedBestResults, upsertBestResults } from "../leaderboards/bestResults.ts";
 import { updatePercentiles } from "../leaderboards/percentiles.ts";
-import { updatePersonalRecords } from "./personalRecord.ts";
-import type { ResultScope } from "./scope.ts";
+import { markPersonalRecords } from "./personalRecord.ts";
+import { executeForUsers, type ResultScope } from "./scope.ts";
 
-/** Updates what follows from the users' own results alone. */
+/** Updates what follows from the users' own results alone. The parts write different rows, so they share one round trip. */
 export async function updateRecords(tx: Queryable, scope: ResultScope): Promise<void> {
-  await updatePersonalRecords(tx, scope);
-  await updateBestResults(tx, scope);
+  await executeForUsers(
+    tx,
+    scope.userIds,
+    sql`
+    with marked as (${markPersonalRecords(scope)}), deleted as (${deleteUnrankedBestResults(scope)})
+    ${upsertBestResults(scope)}
+  `,
+  );
 }
 
 /**
