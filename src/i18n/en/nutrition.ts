@@ -9,6 +9,7 @@ export const nutrition = {
   left: "{{value}} left",
   under: "{{value}} under",
   noValue: "—",
+  onTarget: "On target",
   over: "{{value}} over",
   spokenTotal: "{{name}}: {{value}} {{unit}}",
   spokenProgress: "{{name}}: {{value}} of {{target}} {{unit}}, {{remainder}}",
@@ -32,6 +33,7 @@ export const nutrition = {
     period: "Period",
     metric: "Chart",
     dailyAverage: "Daily average",
+    todaySoFar: "Today so far",
     loggedDays: "{{count}} of {{total}} days logged",
     averages: "Daily averages",
     comparison: "Training and rest days",
@@ -48,7 +50,8 @@ export const nutrition = {
     summary:
       "{{name}} in the last {{total}} days, {{count}} of them logged. Average {{average}}, lowest {{min}}, highest {{max}}.",
     summaryTarget: "The target is {{value}}.",
-    footnote: "Averages count only days with logged food. A training day is a day with a workout result.",
+    footnote:
+      "Averages count only finished days with logged food, or today if there are none. A training day is a day with a workout result.",
     emptyTitle: "No food logged in the last {{count}} days",
     emptyMessage: "Log your meals to see your averages, and how training days compare with rest days.",
   },

@@ -9,6 +9,7 @@ import { getEntryHref, getEntryTitle } from "@/shared/food/entries";
 import { MacroLine } from "@/shared/food/MacroLine";
 import { formatAmount } from "@/shared/food/portion";
 import { SyncMark } from "@/shared/sync/SyncMark";
+import { GRAM_MACRO_NAMES } from "@/utils/macros";
 import { formatNumber } from "@/utils/numbers";
 
 export function EntryRow({ entry }: { entry: SyncedRow<FoodEntry> }): ReactElement {
@@ -16,12 +17,16 @@ export function EntryRow({ entry }: { entry: SyncedRow<FoodEntry> }): ReactEleme
   const router = useRouter();
   const kcal = formatNumber(entry.kcal, 1);
   const amount = entry.foodId === null ? undefined : formatAmount(entry.amount, entry.nutrition);
+  // The macros of a quick add are optional, so three zeros mean that none was entered.
+  const hasMacros = entry.foodId !== null || GRAM_MACRO_NAMES.some((name) => entry[name] > 0);
   return (
     <ListRow
       title={getEntryTitle(entry)}
       subtitle={
         <>
-          <MacroLine detail={[entry.brand, amount].filter(Boolean).join(" · ")} macros={entry} />
+          {hasMacros && (
+            <MacroLine detail={[entry.brand, amount].filter(Boolean).join(" · ")} macros={entry} />
+          )}
           {entry.syncStatus && <SyncMark status={entry.syncStatus} />}
         </>
       }

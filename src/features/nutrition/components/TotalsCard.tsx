@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useProfile } from "@/services/api/account";
 import { Button } from "@/shared/components/Button";
 import { Card } from "@/shared/components/Card";
@@ -10,6 +10,7 @@ import { ProgressBar } from "@/shared/components/ProgressBar";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { MACRO_COLORS } from "@/shared/food/macroColors";
+import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { spacing } from "@/shared/theme/tokens";
 import { GRAM_MACRO_NAMES, type Macros } from "@/utils/macros";
 import { formatNumber } from "@/utils/numbers";
@@ -23,8 +24,6 @@ import {
 } from "../helpers/targets";
 
 const MACRO_BAR_HEIGHT = 6;
-/** On a narrower screen, every target goes below its value, so that the three columns stay aligned. */
-const MIN_WIDTH_FOR_INLINE_TARGETS = 360;
 
 function KcalTotal(total: MacroTotal): ReactElement {
   const progress = computeProgress(total);
@@ -50,9 +49,10 @@ function KcalTotal(total: MacroTotal): ReactElement {
 
 function GramTotal(total: MacroTotal): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const { name, target } = total;
-  const isStacked = target !== null && width / fontScale < MIN_WIDTH_FOR_INLINE_TARGETS;
+  // All targets wrap together, so that the three columns stay aligned.
+  const isStacked = target !== null && isNarrow;
   const progress = computeProgress(total);
   return (
     <Column accessible role="summary" aria-label={describeTotal(total)} isFlexible gap="xxs">
@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingTop: spacing.sm },
   wrappingRow: { columnGap: spacing.sm },
   macroValue: { flexGrow: 1, columnGap: spacing.xs },
-  stackedValue: { flexDirection: "column" },
+  stackedValue: { flexGrow: 0, flexDirection: "column" },
   remainder: { marginTop: spacing.xxs },
 });

@@ -7,34 +7,37 @@ import { Figure } from "@/shared/components/Figure";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { MACRO_COLORS } from "@/shared/food/macroColors";
+import { useIsLargeText } from "@/shared/hooks/useIsLargeText";
 import { spacing } from "@/shared/theme/tokens";
-import { MACRO_NAMES, type MacroName } from "@/utils/macros";
+import { MACRO_NAMES, type MacroName, type Macros } from "@/utils/macros";
 import { formatNumber } from "@/utils/numbers";
-import { type Averages, computeAverages, formatMacroValue } from "../helpers/trends";
+import { computeAverages, formatMacroValue } from "../helpers/trends";
 
 const DAY_KINDS = ["training", "rest"] as const;
 
-/** The averages of training days beside those of rest days. */
+/** The averages of the training days among `days`, beside those of the rest days. */
 export function TrainingComparison({ days }: { days: DailyTotals[] }): ReactElement {
   const { t } = useTranslation();
-  const averages = {
-    training: computeAverages(days.filter((day) => day.isTrainingDay)),
-    rest: computeAverages(days.filter((day) => !day.isTrainingDay)),
+  const isLargeText = useIsLargeText();
+  const daysByKind = {
+    training: days.filter((day) => day.isTrainingDay),
+    rest: days.filter((day) => !day.isTrainingDay),
   };
+  const averages = { training: computeAverages(daysByKind.training), rest: computeAverages(daysByKind.rest) };
 
-  function describeAverage(name: MacroName, { macros }: Averages): string {
+  function describeAverage(name: MacroName, macros: Macros | null): string {
     return macros ? formatMacroValue(name, macros[name]) : t("nutrition.trends.spokenNoValue");
   }
 
   return (
     <RowGroup>
       <Row style={styles.row}>
-        <Column isFlexible />
+        {!isLargeText && <Column isFlexible />}
         {DAY_KINDS.map((kind) => (
           <Column key={kind} accessible isFlexible align="flex-end">
             <Text variant="label">{t(`nutrition.trends.${kind}`)}</Text>
             <Text variant="caption" color="onSurfaceVariant">
-              {t("nutrition.trends.days", { count: averages[kind].loggedDayCount })}
+              {t("nutrition.trends.days", { count: daysByKind[kind].length })}
             </Text>
           </Column>
         ))}
@@ -49,15 +52,16 @@ export function TrainingComparison({ days }: { days: DailyTotals[] }): ReactElem
             training: describeAverage(name, averages.training),
             rest: describeAverage(name, averages.rest),
           })}
+          isWrapping
           style={styles.row}
         >
-          <Column isFlexible>
+          <Column isFlexible={!isLargeText} style={isLargeText && styles.fullWidth}>
             <Text variant="label" color={MACRO_COLORS[name]}>
               {t(`nutrition.macros.${name}`)}
             </Text>
           </Column>
           {DAY_KINDS.map((kind) => {
-            const value = averages[kind].macros?.[name];
+            const value = averages[kind]?.[name];
             return (
               <Column key={kind} isFlexible align="flex-end">
                 <Figure
@@ -74,4 +78,7 @@ export function TrainingComparison({ days }: { days: DailyTotals[] }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  fullWidth: { width: "100%" },
+});

@@ -9,13 +9,14 @@ import { SegmentedControl } from "@/shared/components/SegmentedControl";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { MACRO_COLORS } from "@/shared/food/macroColors";
+import { useToday } from "@/shared/hooks/useToday";
 import { spacing } from "@/shared/theme/tokens";
 import { useTheme } from "@/shared/theme/useTheme";
 import { formatDate } from "@/utils/dates";
-import { MACRO_NAMES, type MacroName, type Macros } from "@/utils/macros";
+import { MACRO_NAMES, type MacroName } from "@/utils/macros";
 import { formatNumber } from "@/utils/numbers";
 import { getTargets } from "../helpers/targets";
-import { describeTrend, formatMacroValue, getLoggedDays } from "../helpers/trends";
+import { describeTrend, formatMacroValue, getLoggedDays, type Trend } from "../helpers/trends";
 import { TrendPlot } from "./TrendPlot";
 
 /** Alpha channels that are appended to a hex color. */
@@ -34,9 +35,11 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
 }
 
 /** The daily values of one macro. A tap on a day shows its value in place of the average. */
-export function TrendCard({ days, averages }: { days: DailyTotals[]; averages: Macros }): ReactElement {
+export function TrendCard({ trend }: { trend: Trend }): ReactElement {
+  const { days, averagedDays, averages } = trend;
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const today = useToday();
   const [macroName, setMacroName] = useState<MacroName>("kcal");
   const [selectedDate, setSelectedDate] = useState<string>();
   const target = getTargets(useProfile())[macroName];
@@ -48,6 +51,13 @@ export function TrendCard({ days, averages }: { days: DailyTotals[]; averages: M
       return day === selectedDay ? color : color + UNSELECTED_DAY_ALPHA;
     }
     return day.isTrainingDay ? color : color + REST_DAY_ALPHA;
+  }
+
+  function getFigureLabel(): string {
+    if ((selectedDay ?? averagedDays[0])?.date === today) {
+      return t("nutrition.trends.todaySoFar");
+    }
+    return selectedDay ? formatDate(selectedDay.date, "weekdayMonthDay") : t("nutrition.trends.dailyAverage");
   }
 
   function describeSelection(): string {
@@ -71,9 +81,7 @@ export function TrendCard({ days, averages }: { days: DailyTotals[]; averages: M
       <Column>
         <Row isWrapping justify="space-between">
           <Text variant="captionStrong" color="onSurfaceVariant">
-            {selectedDay
-              ? formatDate(selectedDay.date, "weekdayMonthDay")
-              : t("nutrition.trends.dailyAverage")}
+            {getFigureLabel()}
           </Text>
           <Text variant="caption" color="onSurfaceVariant">
             {describeSelection()}
@@ -85,7 +93,7 @@ export function TrendCard({ days, averages }: { days: DailyTotals[]; averages: M
           unit={t(`nutrition.macroUnits.${macroName}`)}
         />
       </Column>
-      <View accessible role="img" aria-label={describeTrend(days, macroName, target)}>
+      <View accessible role="img" aria-label={describeTrend(trend, macroName, target)}>
         <TrendPlot
           days={days}
           macroName={macroName}

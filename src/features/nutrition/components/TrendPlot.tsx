@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { BarChart } from "react-native-gifted-charts";
 import type { DailyTotals } from "@/services/api/generated";
-import { getAxisProps } from "@/shared/charts/axisProps";
+import { getAxisProps, getChartFontScale, MAX_CHART_FONT_SCALE } from "@/shared/charts/axisProps";
 import { computeValueTicks } from "@/shared/charts/valueAxis";
 import { Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
@@ -16,8 +16,8 @@ import { formatNumber } from "@/utils/numbers";
 const PLOT_HEIGHT = 160;
 const VALUE_LABEL_WIDTH = 44;
 const MAX_SECTION_COUNT = 5;
-/** The share of a day's width that is the gap after its bar. */
-const GAP_SHARE = 0.3;
+/** The fraction of a day's width that is the gap after its bar. */
+const GAP_FRACTION = 0.3;
 const MAX_DAY_COUNT_FOR_WEEKDAYS = 7;
 
 interface TrendPlotProps {
@@ -41,7 +41,7 @@ function DateLabels({ days, barWidth }: { days: DailyTotals[]; barWidth: number 
           variant="axisLabel"
           color="onSurfaceVariant"
           isCentered
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
           style={hasWeekdays && { minWidth: barWidth }}
         >
           {formatDate(date, hasWeekdays ? "weekdayInitial" : "monthDay")}
@@ -54,11 +54,11 @@ function DateLabels({ days, barWidth }: { days: DailyTotals[]; barWidth: number 
 /** One bar for each day, and the target as a line. The whole plot takes a tap, because 90 bars are too narrow to hit. */
 export function TrendPlot({ days, macroName, target, getBarColor, onSelect }: TrendPlotProps): ReactElement {
   const { colors } = useTheme();
-  const valueLabelWidth = VALUE_LABEL_WIDTH * useWindowDimensions().fontScale;
+  const valueLabelWidth = VALUE_LABEL_WIDTH * getChartFontScale();
   const [containerWidth, setContainerWidth] = useState(0);
   const width = Math.max(containerWidth - valueLabelWidth, 0);
-  const dayWidth = width / (days.length - GAP_SHARE);
-  const gapWidth = dayWidth * GAP_SHARE;
+  const dayWidth = width / (days.length - GAP_FRACTION);
+  const gapWidth = dayWidth * GAP_FRACTION;
   const barWidth = dayWidth - gapWidth;
   const values = days.map((day) => day[macroName]);
   const ticks = computeValueTicks([0, target ?? 0, ...values], "integer", MAX_SECTION_COUNT);

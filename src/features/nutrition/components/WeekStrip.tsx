@@ -17,7 +17,10 @@ interface WeekStripProps {
   onSelect: (date: string) => void;
 }
 
-/** Seven days, counted back from today so that yesterday is in view on a Monday too. A sideways swipe selects the same weekday of the adjacent week. */
+/**
+ * Seven days, counted back from today so that yesterday is in view on a Monday too. A horizontal swipe selects the same
+ * weekday of the adjacent week.
+ */
 export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactElement {
   const today = useToday();
   const weeksAgo = Math.floor(countCalendarDays(selectedDate, today) / DAY_COUNT);

@@ -14,10 +14,10 @@ export interface MacroTotal {
 }
 
 interface Progress {
-  /** The value's share of the target or, once it is over, the target's share of the value. */
+  /** `value / target` or, once the value is over the target, `target / value`. */
   fraction: number;
   isOver: boolean;
-  /** "1,160.5 left" or "40 over". */
+  /** "1,160.5 left", "40 over" or "On target". */
   remainderText: string;
 }
 
@@ -39,9 +39,12 @@ export function computeProgress({ value, target, isAverage }: MacroTotal): Progr
   return {
     fraction: isOver ? target / value : value / Math.max(target, 1),
     isOver,
-    remainderText: t(isOver ? "nutrition.over" : shortfallKey, {
-      value: formatNumber(Math.abs(target - value), 1),
-    }),
+    remainderText:
+      value === target
+        ? t("nutrition.onTarget")
+        : t(isOver ? "nutrition.over" : shortfallKey, {
+            value: formatNumber(Math.abs(target - value), 1),
+          }),
   };
 }
 

@@ -1,27 +1,34 @@
 import type { DailyTotals } from "@/services/api/generated";
-import { sumMacros } from "@/utils/macros";
-import { computeAverages, describeTrend } from "./trends";
+import { buildTrend, describeTrend } from "./trends";
 
-function buildDay(kcal: number, entryCount = 1): DailyTotals {
-  return { date: "2027-01-10", entryCount, kcal, proteinG: 0, carbsG: 0, fatG: 0, isTrainingDay: false };
+const TODAY = "2027-01-10";
+
+function buildDay(date: string, kcal: number): DailyTotals {
+  return { date, entryCount: kcal > 0 ? 1 : 0, kcal, proteinG: 0, carbsG: 0, fatG: 0, isTrainingDay: false };
 }
 
-const DAYS = [buildDay(2000), buildDay(0, 0), buildDay(2501)];
+const PAST_DAYS = [buildDay("2027-01-07", 2000), buildDay("2027-01-08", 0), buildDay("2027-01-09", 2501)];
 
-test("averages only the logged days", () => {
-  expect(computeAverages(DAYS)).toMatchObject({ loggedDayCount: 2, macros: { kcal: 2251 } });
+test("excludes a day without entries from the average", () => {
+  expect(buildTrend(PAST_DAYS, TODAY)?.averages.kcal).toBe(2251);
 });
 
-test("has no average without a logged day", () => {
-  expect(computeAverages([buildDay(0, 0)]).macros).toBeNull();
+test("excludes today from the average", () => {
+  expect(buildTrend([...PAST_DAYS, buildDay(TODAY, 400)], TODAY)?.averages.kcal).toBe(2251);
+});
+
+test("averages today when it is the only logged day", () => {
+  expect(buildTrend([buildDay("2027-01-09", 0), buildDay(TODAY, 400)], TODAY)?.averages.kcal).toBe(400);
+});
+
+test("has no trend without a logged day", () => {
+  expect(buildTrend([buildDay(TODAY, 0)], TODAY)).toBeNull();
 });
 
 test("summarizes the chart for a screen reader", () => {
-  expect(describeTrend(DAYS, "kcal", 2300)).toBe(
-    "Calories in the last 3 days, 2 of them logged. Average 2,251 kcal, lowest 2,000 kcal, highest 2,501 kcal. The target is 2,300 kcal.",
-  );
-});
+  const trend = buildTrend([...PAST_DAYS, buildDay(TODAY, 400)], TODAY);
 
-test("adds tenths without a binary rounding error", () => {
-  expect(sumMacros([buildDay(0.1), buildDay(0.2)]).kcal).toBe(0.3);
+  expect(trend && describeTrend(trend, "kcal", 2300)).toBe(
+    "Calories in the last 4 days, 3 of them logged. Average 2,251 kcal, lowest 2,000 kcal, highest 2,501 kcal. The target is 2,300 kcal.",
+  );
 });

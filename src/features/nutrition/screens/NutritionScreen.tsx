@@ -21,14 +21,14 @@ export function NutritionScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const today = useToday();
-  // Null follows today, also across midnight.
-  const [pastDate, setPastDate] = useState<string | null>(null);
+  const [selection, setSelection] = useState({ date: today, selectedOn: today });
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const date = pastDate ?? today;
+  // A selection expires at midnight, so that the next morning's food is not logged to an old day.
+  const date = selection.selectedOn === today ? selection.date : today;
   const week = useWeekEntries(date);
 
   function selectDate(selectedDate: string): void {
-    setPastDate(selectedDate < today ? selectedDate : null);
+    setSelection({ date: selectedDate < today ? selectedDate : today, selectedOn: today });
     setIsCalendarOpen(false);
   }
 

@@ -21,7 +21,7 @@ import { TotalsCard } from "../components/TotalsCard";
 import { TotalsSkeleton } from "../components/TotalsSkeleton";
 import { TrainingComparison } from "../components/TrainingComparison";
 import { TrendCard } from "../components/TrendCard";
-import { computeAverages } from "../helpers/trends";
+import { buildTrend } from "../helpers/trends";
 
 const PERIOD_DAY_COUNTS = [7, 30, 90];
 const MAX_DAY_COUNT = Math.max(...PERIOD_DAY_COUNTS);
@@ -29,8 +29,8 @@ const MAX_DAY_COUNT = Math.max(...PERIOD_DAY_COUNTS);
 function Trends({ days }: { days: DailyTotals[] }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { macros } = computeAverages(days);
-  if (!macros) {
+  const trend = buildTrend(days, useToday());
+  if (!trend) {
     return (
       <EmptyState
         icon="stats-chart-outline"
@@ -42,11 +42,11 @@ function Trends({ days }: { days: DailyTotals[] }): ReactElement {
   }
   return (
     <>
-      <TrendCard days={days} averages={macros} />
+      <TrendCard trend={trend} />
       <SectionHeader title={t("nutrition.trends.averages")} />
-      <TotalsCard totals={macros} isAverage />
+      <TotalsCard totals={trend.averages} isAverage />
       <SectionHeader title={t("nutrition.trends.comparison")} />
-      <TrainingComparison days={days} />
+      <TrainingComparison days={trend.averagedDays} />
       <Text variant="caption" color="onSurfaceVariant" style={styles.footnote}>
         {t("nutrition.trends.footnote")}
       </Text>
