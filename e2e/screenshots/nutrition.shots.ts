@@ -133,6 +133,17 @@ test("loading and failed day", async ({ page }) => {
   await captureScreen(page, "nutrition-day-error");
 });
 
+test("loading and offline trends", async ({ page }) => {
+  const failRequests = await holdRequests(page, "/food-entries/**");
+  await openApp(page, await createUser(), "/food/trends");
+  await expect(page.getByRole("heading", { name: "Trends" })).toBeVisible();
+  await captureScreen(page, "trends-loading");
+
+  failRequests();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "trends-offline");
+});
+
 test("search and portion", async ({ page }) => {
   const user = await createUser(TARGETS);
   await addFoodEntry(user, "oats", { eatenOn: addCalendarDays(getToday(), -1) });

@@ -7,6 +7,8 @@ import { type Handlers, MockError } from "../handler";
 import { getPage } from "../paging";
 import type { MockStore } from "../store";
 
+const SEARCH_PAGE_SIZE = 30;
+
 function findFood(store: MockStore, isMatch: (food: Food) => boolean): Food {
   const food = store.foods.find(isMatch);
   if (!food) {
@@ -33,12 +35,16 @@ function convertQuickAdd(quickAdd: QuickAdd): Pick<FoodEntry, "name" | "nutritio
 }
 
 export const foodHandlers: Handlers = {
-  searchFoods: ({ store, query: { q = "", source } }) => ({
-    items: store.foods.filter(
+  searchFoods({ store, query: { q = "", source, page = "1" } }) {
+    const matches = store.foods.filter(
       (food) => food.name.toLowerCase().includes(q.toLowerCase()) && (source ?? food.source) === food.source,
-    ),
-    nextPage: null,
-  }),
+    );
+    const endIndex = Number(page) * SEARCH_PAGE_SIZE;
+    return {
+      items: matches.slice(endIndex - SEARCH_PAGE_SIZE, endIndex),
+      nextPage: endIndex < matches.length ? Number(page) + 1 : null,
+    };
+  },
   listRecentFoods({ store, userId }) {
     const entries = store.foodEntries.list(userId).reverse();
     const foodIds = new Set(entries.flatMap((entry) => entry.foodId ?? []));

@@ -2,24 +2,15 @@ import type { Measure } from "@/services/api/generated";
 import { zMeasureMetric } from "@/services/api/generated/zod.gen";
 import { buildMeasure } from "../fixtures/measures";
 import type { Handlers } from "../handler";
+import { getPage } from "../paging";
 import type { MockStore } from "../store";
-
-const PAGE_SIZE = 50;
 
 function listOldestFirst(store: MockStore, userId: string): Measure[] {
   return store.measures.list(userId).sort((left, right) => left.measuredOn.localeCompare(right.measuredOn));
 }
 
 export const measureHandlers: Handlers = {
-  listMeasures({ store, userId, query }) {
-    const measures = listOldestFirst(store, userId).reverse();
-    const startIndex = Number(query.cursor ?? 0);
-    const endIndex = startIndex + PAGE_SIZE;
-    return {
-      items: measures.slice(startIndex, endIndex),
-      nextCursor: endIndex < measures.length ? String(endIndex) : null,
-    };
-  },
+  listMeasures: ({ store, userId, query }) => getPage(listOldestFirst(store, userId).reverse(), query.cursor),
   getMeasureSeries({ store, userId, query: { metric, from = "" } }) {
     const points = listOldestFirst(store, userId).flatMap((measure) => {
       const value = measure[zMeasureMetric.parse(metric)];

@@ -10,6 +10,7 @@ export const foods = {
   startTitle: "What did you eat?",
   startMessage:
     "Search for a food or scan its barcode. What you log shows up here, ready to add again in one tap.",
+  startAction: "Scan a barcode",
   noMatchTitle: "No foods found",
   noMatchMessage: "Try fewer words, or create “{{query}}” yourself.",
   noMatchInSource: "Nothing under {{source}} matches. Try All, or create “{{query}}” yourself.",
@@ -24,6 +25,7 @@ export const foods = {
   day: "Day",
   addTo: "Add to {{meal}}",
   addToDay: "Add to {{meal}} · {{day}}",
+  savedTo: "Saved to {{destination}}",
   kcalPer: {
     "100g": "{{value}} kcal per 100 g",
     "100ml": "{{value}} kcal per 100 ml",

@@ -7,7 +7,6 @@ import { useFoodSearch, useRecentFoods } from "@/services/api/foods";
 import type { Food, FoodSource } from "@/services/api/generated";
 import { getListRows } from "@/services/sync/rowCache";
 import { Banner } from "@/shared/components/Banner";
-import { EmptyState } from "@/shared/components/EmptyState";
 import { type Section, SectionList } from "@/shared/components/SectionList";
 import { getErrorText } from "@/shared/errorText";
 import type { MealParams } from "@/shared/food/meals";
@@ -15,10 +14,11 @@ import { getDefaultAmount } from "@/shared/food/portion";
 import { useAddEntries } from "@/shared/food/useAddEntries";
 import { usePreparePortion } from "@/shared/food/usePreparePortion";
 import { spacing } from "@/shared/theme/tokens";
-import { hideToast } from "@/shared/toastStore";
 import { getEntryContent } from "../helpers/describeFood";
 import { matchFoods } from "../helpers/matchFoods";
+import { useOpenScanner } from "../hooks/useOpenScanner";
 import { useStableOrder } from "../hooks/useStableOrder";
+import { FoodListEmptyState } from "./FoodListEmptyState";
 import { FoodRow } from "./FoodRow";
 
 /** More matching recent foods would push the search results out of view. */
@@ -41,6 +41,7 @@ export const FoodList = memo(function FoodList({
   const search = useFoodSearch(searchText, source);
   const recent = useRecentFoods();
   const preparePortion = usePreparePortion(mealParams);
+  const openScanner = useOpenScanner(mealParams);
   const { addEntries } = useAddEntries(mealParams);
   const mealEntries = useWeekEntries(mealParams.eatenOn).rows.filter(
     ({ eatenOn, meal }) => eatenOn === mealParams.eatenOn && meal === mealParams.meal,
@@ -56,7 +57,6 @@ export const FoodList = memo(function FoodList({
 
   function openPortion(food: Food): void {
     Keyboard.dismiss();
-    hideToast();
     router.push(preparePortion(food));
   }
 
@@ -87,9 +87,6 @@ export const FoodList = memo(function FoodList({
     ];
   }
 
-  const noMatchMessage = source
-    ? t("foods.noMatchInSource", { query: searchText, source: t(`foods.sources.${source}`) })
-    : t("foods.noMatchMessage", { query: searchText });
   return (
     <SectionList
       // A new search starts at the top of its results.
@@ -118,11 +115,11 @@ export const FoodList = memo(function FoodList({
         )
       }
       emptyState={
-        <EmptyState
-          icon={isSearching ? "search-outline" : "restaurant-outline"}
-          title={t(isSearching ? "foods.noMatchTitle" : "foods.startTitle")}
-          message={isSearching ? noMatchMessage : t("foods.startMessage")}
-          action={{ ...createAction, icon: "add" }}
+        <FoodListEmptyState
+          searchText={searchText}
+          source={source}
+          onScan={openScanner}
+          onCreate={createAction.onPress}
         />
       }
     />

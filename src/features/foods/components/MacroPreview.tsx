@@ -4,6 +4,7 @@ import { Figure } from "@/shared/components/Figure";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { MACRO_COLORS } from "@/shared/food/macroColors";
+import { useIsLargeText } from "@/shared/hooks/useIsLargeText";
 import { radius, spacing } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
 import { GRAM_MACRO_NAMES, MACRO_NAMES, type MacroName, type Macros } from "@/utils/macros";
@@ -13,6 +14,7 @@ import { formatNumber } from "@/utils/numbers";
 export function MacroPreview({ macros }: { macros: Macros | undefined }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   function formatValue(name: MacroName): string {
     return macros ? formatNumber(macros[name], 1) : t("nutrition.noValue");
@@ -37,7 +39,7 @@ export function MacroPreview({ macros }: { macros: Macros | undefined }): ReactE
       <Figure variant="scoreMedium" value={formatValue("kcal")} unit={t("nutrition.macroUnits.kcal")} />
       <Row gap="lg">
         {GRAM_MACRO_NAMES.map((name) => (
-          <Column key={name} align="flex-end">
+          <Column key={name} align={isLargeText ? "flex-start" : "flex-end"}>
             <Text variant="scoreSmall" color={MACRO_COLORS[name]}>
               {formatValue(name)}
             </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Nutrition } from "@/services/api/generated";
@@ -12,6 +12,7 @@ import { computePortion, formatAmount, type PortionUnit } from "@/shared/food/po
 import { ChoiceField } from "@/shared/forms/ChoiceField";
 import { radius, size, spacing, typography } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
+import { hideToast } from "@/shared/toastStore";
 import { convertQuantity, parseAmount, stepQuantity } from "../helpers/portionForm";
 import type { PortionForm } from "../hooks/usePortionForm";
 import { MacroPreview } from "./MacroPreview";
@@ -34,6 +35,8 @@ export function PortionInputs({ form, units, nutrition }: PortionInputsProps): R
   } = useController({ control, name: "quantity" });
   const portionUnit = useWatch({ control, name: "portionUnit" });
   const amount = parseAmount(nutrition, quantity, portionUnit);
+  // A toast from the previous screen would cover the lower inputs of the sheet.
+  useEffect(hideToast, []);
 
   function selectUnit(unit: PortionUnit): void {
     setValue("portionUnit", unit, { shouldDirty: true });

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-/** Keeps items in the order of the first non-empty list, so that a refetch moves no row under a finger. New items lead. */
+/** Keeps items in the order of the first non-empty list, so that a refetch does not reorder rows. New items come first. */
 export function useStableOrder<Item extends { id: string }>(items: Item[]): Item[] {
   const [orderedIds, setOrderedIds] = useState<string[]>([]);
   if (orderedIds.length === 0 && items.length > 0) {

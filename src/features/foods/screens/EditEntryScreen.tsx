@@ -17,6 +17,7 @@ import { DateField } from "@/shared/forms/DateField";
 import { useFormSubmission } from "@/shared/forms/useFormSubmission";
 import { useGoBack } from "@/shared/hooks/useGoBack";
 import { PortionInputs } from "../components/PortionInputs";
+import { announceDateChange } from "../helpers/announceDateChange";
 import { describeNutrition, getFoodCredit } from "../helpers/describeFood";
 import { usePortionForm } from "../hooks/usePortionForm";
 
@@ -26,11 +27,12 @@ function EntrySheet({ entry, foodId }: { entry: FoodEntry; foodId: string }): Re
   const queue = useQueue();
   const { data: food } = useFood(foodId);
   const { form, units } = usePortionForm(entry);
-  const submission = useFormSubmission(form, (fields) =>
-    queue
-      .updateRow("foodEntry", { ...entry, ...fields, ...computePortion(entry.nutrition, fields.amount) })
-      .then(goBack),
-  );
+  const submission = useFormSubmission(form, async (fields) => {
+    const portion = computePortion(entry.nutrition, fields.amount);
+    await queue.updateRow("foodEntry", { ...entry, ...fields, ...portion });
+    announceDateChange(entry.eatenOn, fields);
+    goBack();
+  });
 
   return (
     <Sheet

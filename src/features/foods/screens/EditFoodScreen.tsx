@@ -16,7 +16,7 @@ export function EditFoodScreen(): ReactElement {
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: food, error, refetch } = useFood(id);
-  const updateFood = useUpdateFood(id);
+  const updateMutation = useUpdateFood(id);
   const preparePortion = usePreparePortion(useMealParams());
 
   if (!food) {
@@ -34,7 +34,7 @@ export function EditFoodScreen(): ReactElement {
       barcode={food.barcode}
       notice={t("foods.editNotice")}
       initialValues={getFoodFormValues(food)}
-      onSave={async (changes) => router.replace(preparePortion(await updateFood.mutateAsync(changes)))}
+      onSave={async (changes) => router.replace(preparePortion(await updateMutation.mutateAsync(changes)))}
     />
   );
 }

@@ -8,8 +8,9 @@ import { Screen } from "@/shared/components/Screen";
 import { createEntryRow } from "@/shared/food/entries";
 import { useGoBack } from "@/shared/hooks/useGoBack";
 import { QuickAddForm } from "../components/QuickAddForm";
+import { announceDateChange } from "../helpers/announceDateChange";
 import { getMacroFormValues } from "../helpers/macroForm";
-import { getQuickAddContent } from "../helpers/quickAddForm";
+import { getQuickAddContent, type QuickAddFields } from "../helpers/quickAddForm";
 
 export function EditQuickAddScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,15 +26,19 @@ export function EditQuickAddScreen(): ReactElement {
     );
   }
   const { id, createdAt, name, eatenOn, meal } = entry;
+
+  async function saveEntry(fields: QuickAddFields): Promise<void> {
+    const row = createEntryRow(getQuickAddContent(fields), fields);
+    await queue.updateRow("foodEntry", { ...row, id, createdAt });
+    announceDateChange(eatenOn, fields);
+    goBack();
+  }
+
   return (
     <QuickAddForm
       title={t("foods.editEntry")}
       initialValues={{ name, eatenOn, meal, ...getMacroFormValues(entry) }}
-      onSave={(fields) =>
-        queue
-          .updateRow("foodEntry", { ...createEntryRow(getQuickAddContent(fields), fields), id, createdAt })
-          .then(goBack)
-      }
+      onSave={saveEntry}
       onDelete={() => queue.deleteRowWithUndo("foodEntry", entry).then(goBack)}
     />
   );

@@ -1,9 +1,9 @@
 import { useRouter } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { Chip } from "@/shared/components/Chip";
 import { Icon } from "@/shared/components/Icon";
+import { IconButton } from "@/shared/components/IconButton";
 import { Screen } from "@/shared/components/Screen";
 import { SearchField } from "@/shared/components/SearchField";
 import { SegmentedControl } from "@/shared/components/SegmentedControl";
@@ -11,10 +11,12 @@ import { Column, Row } from "@/shared/components/Stack";
 import { Touchable } from "@/shared/components/Touchable";
 import { formatMealParams, useMealParams } from "@/shared/food/meals";
 import { useDebouncedValue } from "@/shared/hooks/useDebouncedValue";
+import { useIsLargeText } from "@/shared/hooks/useIsLargeText";
 import { useToday } from "@/shared/hooks/useToday";
 import { radius, size, spacing } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
 import { FoodList } from "../components/FoodList";
+import { useOpenScanner } from "../hooks/useOpenScanner";
 
 const SOURCE_TABS = ["all", "grocery", "restaurant", "common"] as const;
 
@@ -27,24 +29,26 @@ export function FoodSearchScreen(): ReactElement {
   const [text, setText] = useState("");
   const [tab, setTab] = useState<(typeof SOURCE_TABS)[number]>("all");
   const searchText = useDebouncedValue(text.trim());
-
-  function openScanner(): void {
-    Keyboard.dismiss();
-    router.push({ pathname: "/food/scan", params: mealParams });
-  }
+  const openScanner = useOpenScanner(mealParams);
+  const isLargeText = useIsLargeText();
+  const quickAddAction = {
+    icon: "flash-outline",
+    label: t("foods.quickAdd"),
+    onPress: () => router.push({ pathname: "/food/quick-add", params: mealParams }),
+  } as const;
 
   return (
     <Screen
       title={t("nutrition.addFood")}
       subtitle={formatMealParams(mealParams, today)}
       actions={
-        <Column style={styles.headerAction}>
-          <Chip
-            icon="flash-outline"
-            label={t("foods.quickAdd")}
-            onPress={() => router.push({ pathname: "/food/quick-add", params: mealParams })}
-          />
-        </Column>
+        isLargeText ? (
+          <IconButton {...quickAddAction} />
+        ) : (
+          <Column style={styles.headerAction}>
+            <Chip {...quickAddAction} />
+          </Column>
+        )
       }
     >
       <Column gap="sm" style={styles.controls}>

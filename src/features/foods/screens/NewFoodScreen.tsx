@@ -17,7 +17,7 @@ export function NewFoodScreen(): ReactElement {
   const router = useRouter();
   const params = useLocalSearchParams<{ barcode?: string; name?: string }>();
   const barcode = zBarcode.safeParse(params.barcode).data;
-  const createFood = useCreateFood();
+  const createMutation = useCreateFood();
   const preparePortion = usePreparePortion(useMealParams());
   // Labels in the US give their values per serving.
   const basis = useProfile().units === "imperial" ? "serving" : "100g";
@@ -25,7 +25,7 @@ export function NewFoodScreen(): ReactElement {
   const [id] = useState(() => randomUUID());
 
   async function saveFood(changes: FoodChanges): Promise<void> {
-    const { food, isDuplicate } = await createFood.mutateAsync({ ...changes, id, barcode });
+    const { food, isDuplicate } = await createMutation.mutateAsync({ ...changes, id, barcode });
     router.replace(preparePortion(food, isDuplicate ? "duplicate" : undefined));
   }
 

@@ -5,6 +5,7 @@ import { useQueue } from "@/services/sync/useQueue";
 import { createEntryRow } from "@/shared/food/entries";
 import { useMealParams } from "@/shared/food/meals";
 import { QuickAddForm } from "../components/QuickAddForm";
+import { announceDateChange } from "../helpers/announceDateChange";
 import { getMacroFormValues } from "../helpers/macroForm";
 import { getQuickAddContent, type QuickAddFields } from "../helpers/quickAddForm";
 
@@ -16,6 +17,7 @@ export function NewQuickAddScreen(): ReactElement {
 
   async function saveEntry(fields: QuickAddFields): Promise<void> {
     await queue.createRow("foodEntry", createEntryRow(getQuickAddContent(fields), fields));
+    announceDateChange(mealParams.eatenOn, fields);
     router.dismissTo("/nutrition");
   }
 

@@ -37,6 +37,7 @@ function PortionSheet({ food, isDuplicate }: { food: Food; isDuplicate: boolean 
     await queue.createRow("foodEntry", createEntryRow(getEntryContent(food, fields.amount), fields));
     router.dismissTo("/nutrition");
   });
+  const sourceLabel = food.isPrivate ? null : t(`foods.sources.${food.source}`);
   const submitLabel =
     mealParams.eatenOn === today
       ? t("foods.addTo", { meal })
@@ -45,7 +46,7 @@ function PortionSheet({ food, isDuplicate }: { food: Food; isDuplicate: boolean 
   return (
     <Sheet
       title={food.name}
-      subtitle={describeNutrition(food.brand ?? t(`foods.sources.${food.source}`), food.nutrition)}
+      subtitle={describeNutrition(food.brand ?? sourceLabel, food.nutrition)}
       onClose={goBack}
       footer={<SubmitButton label={submitLabel} submission={submission} />}
     >

@@ -1,12 +1,16 @@
+import { focusManager } from "@tanstack/react-query";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { chooseOption, fillField, pressButton } from "@test/actions";
 import { buildResult, buildWorkout, BURRITO, OATS, PROTEIN_BAR, SAMPLE_USER_ID } from "@test/builders";
 import { getYesterday, listTodaysEntries, storeEntry } from "@test/foodEntries";
 import { disconnectServer, getRequests, mockApi } from "@test/mockApi";
 import { renderApp } from "@test/renderApp";
+import * as dates from "@/utils/dates";
 import { addCalendarDays, formatDate, getToday } from "@/utils/dates";
 
 const url = "/nutrition";
+
+afterEach(() => jest.restoreAllMocks());
 
 describe("the day", () => {
   test.each([
@@ -19,6 +23,14 @@ describe("the day", () => {
     await renderApp({ url, profile: { kcalTarget } });
 
     expect(await screen.findByLabelText(expectedLabel)).toBeVisible();
+  });
+
+  test("is on target when its total equals the target", async () => {
+    storeEntry(PROTEIN_BAR);
+
+    await renderApp({ url, profile: { kcalTarget: 180 } });
+
+    expect(await screen.findByLabelText("Calories: 180 of 180 kcal, On target")).toBeVisible();
   });
 
   test("offers to set targets when there are none", async () => {
@@ -54,6 +66,19 @@ describe("the day", () => {
     await chooseOption(`${formatDate(eatenOn, "weekdayMonthDay")}, food logged`);
 
     expect(await screen.findByLabelText("Calories: 194.5 kcal")).toBeVisible();
+  });
+
+  test("returns to today when the app resumes on a later date", async () => {
+    const getTodaySpy = jest.spyOn(dates, "getToday");
+    await renderApp({ url });
+    await chooseOption(formatDate(getYesterday(), "weekdayMonthDay"));
+    await screen.findByRole("heading", { name: "Yesterday" });
+    focusManager.setFocused(false);
+    getTodaySpy.mockReturnValue(addCalendarDays(getToday(), 1));
+
+    focusManager.setFocused(true);
+
+    expect(await screen.findByRole("heading", { name: "Today" })).toBeVisible();
   });
 
   test("says that entries may be missing when it fails to load", async () => {
@@ -102,7 +127,18 @@ describe("an entry", () => {
     await waitFor(() => expect(entry).toMatchObject({ meal: "dinner", eatenOn: getYesterday() }));
   });
 
-  test("returns when its deletion is undone", async () => {
+  test("names its new day after a move", async () => {
+    storeEntry(OATS);
+    await renderApp({ url });
+
+    await pressButton("Oats");
+    fireEvent.press(await screen.findByRole("checkbox", { name: "Yesterday" }));
+    await pressButton("Save");
+
+    expect(await screen.findByText("Saved to Breakfast · Yesterday")).toBeOnTheScreen();
+  });
+
+  test("is restored when its deletion is undone", async () => {
     storeEntry(OATS);
     await renderApp({ url });
     await pressButton("Oats");
@@ -128,6 +164,30 @@ describe("an entry", () => {
     );
   });
 
+  test("shows no macros when it was quick-added with calories only", async () => {
+    const nutrition = { basis: "serving", kcal: 450, proteinG: 0, carbsG: 0, fatG: 0 } as const;
+    storeEntry(
+      { ...BURRITO, nutrition },
+      { foodId: null, name: "", amount: { quantity: 1, unit: "serving" } },
+    );
+
+    await renderApp({ url });
+
+    expect(await screen.findByRole("button", { name: "Quick add" })).toHaveTextContent("Quick add450");
+  });
+
+  test("hides the current toast when it opens", async () => {
+    storeEntry(OATS, { eatenOn: getYesterday() });
+    await renderApp({ url });
+    await pressButton("Same as yesterday, breakfast");
+    await screen.findByText("Added Oats to breakfast");
+
+    await pressButton("Oats");
+
+    await screen.findByLabelText("Amount");
+    expect(screen.queryByText("Added Oats to breakfast", { includeHiddenElements: true })).toBeNull();
+  });
+
   test("without a food is edited by its values", async () => {
     const entry = storeEntry(BURRITO, { foodId: null, name: "", amount: { quantity: 1, unit: "serving" } });
     await renderApp({ url });
@@ -142,9 +202,10 @@ describe("an entry", () => {
 
 describe("trends", () => {
   test("compare training days with rest days", async () => {
-    storeEntry(OATS, { amount: { quantity: 200, unit: "g" } });
+    const performedOn = addCalendarDays(getToday(), -2);
+    storeEntry(OATS, { amount: { quantity: 200, unit: "g" }, eatenOn: performedOn });
     storeEntry(OATS, { amount: { quantity: 100, unit: "g" }, eatenOn: getYesterday() });
-    mockApi.store.results.create(SAMPLE_USER_ID, buildResult(buildWorkout()));
+    mockApi.store.results.create(SAMPLE_USER_ID, buildResult(buildWorkout(), { performedOn }));
 
     await renderApp({ url: "/food/trends" });
 

@@ -36,7 +36,7 @@ function Viewfinder({ message, isBusy }: { message: string; isBusy?: boolean }):
   );
 }
 
-/** The middle of the scanner: the viewfinder, or what keeps it from scanning. */
+/** The middle of the scanner: the viewfinder, or the reason why scanning is unavailable. */
 export function ScanStatus({
   scanner,
   permission,
@@ -45,6 +45,7 @@ export function ScanStatus({
   permission: CameraPermission;
 }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { openSettings } = useDeviceServices();
   const { state, setStatus, lookUpCode } = scanner;
 
@@ -61,6 +62,7 @@ export function ScanStatus({
             variant="secondary"
             label={t("scanner.scanAgain")}
             onPress={() => setStatus("scanning")}
+            style={styles.secondaryAction}
           />
         )}
       </Column>
@@ -115,6 +117,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.onSurface,
     borderRadius: radius.sheet,
   },
+  // Cancels the bottom padding of `ErrorState`, so that its button and this one form a group.
+  secondaryAction: { marginTop: spacing.sm - spacing.xxl },
   symbol: { opacity: 0.5 },
   message: {
     marginHorizontal: spacing.lg,

@@ -18,12 +18,14 @@ export function useCameraPermission(): CameraPermission {
       return barcodeScanner.requestPermission();
     }
 
-    function applyOutcome(outcome: Promise<boolean>): void {
-      void outcome.catch(() => false).then((isGranted) => setPermission(isGranted ? "granted" : "denied"));
+    function applyPermission(result: Promise<boolean>): void {
+      void result.catch(() => false).then((isGranted) => setPermission(isGranted ? "granted" : "denied"));
     }
 
-    applyOutcome(acquirePermission());
-    return focusManager.subscribe((isFocused) => isFocused && applyOutcome(barcodeScanner.hasPermission()));
+    applyPermission(acquirePermission());
+    return focusManager.subscribe(
+      (isFocused) => isFocused && applyPermission(barcodeScanner.hasPermission()),
+    );
   }, [barcodeScanner]);
 
   return permission;

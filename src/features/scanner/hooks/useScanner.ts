@@ -24,7 +24,7 @@ export interface Scanner {
 
 export function useScanner(mealParams: MealParams): Scanner {
   const router = useRouter();
-  const lookup = useBarcodeLookup();
+  const lookupMutation = useBarcodeLookup();
   const preparePortion = usePreparePortion(mealParams);
   const [state, setState] = useState<ScanState>({ status: "scanning" });
   // The camera reports several frames before the next render, so it reads the state from a ref.
@@ -37,7 +37,7 @@ export function useScanner(mealParams: MealParams): Scanner {
 
   function lookUpCode(code: string): void {
     changeState({ status: "lookingUp", code });
-    lookup.mutate(code, {
+    lookupMutation.mutate(code, {
       onSuccess: (food) =>
         router.replace(
           food ? preparePortion(food) : { pathname: "/food/new", params: { ...mealParams, barcode: code } },

@@ -32,7 +32,7 @@ describe("a scan", () => {
     expect(getRequests("getFoodByBarcode")).toHaveLength(1);
   });
 
-  test("is ignored when it is no product code", async () => {
+  test("is ignored when it is not a valid barcode", async () => {
     await renderScanner();
 
     await scanCodes("12345", PROTEIN_BAR.barcode);
