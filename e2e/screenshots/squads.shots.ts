@@ -82,6 +82,19 @@ test("a member's squad with long content, and after removal", async ({ page }) =
   await captureScreen(page, "squad-removed");
 });
 
+test("loading and offline squad", async ({ page }) => {
+  const owner = await createUser();
+  const squad = await addSquad(owner);
+  const failRequests = await holdRequests(page, "/squads/**");
+  await openApp(page, owner, `/squad/${squad.id}`);
+  await expect(page.getByRole("heading", { name: "Squad" })).toBeVisible();
+  await captureScreen(page, "squad-loading");
+
+  failRequests();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "squad-offline");
+});
+
 test("loading and offline squad list", async ({ page }) => {
   const failRequests = await holdRequests(page, "/squads");
   await openApp(page, await createUser(), "/squads");

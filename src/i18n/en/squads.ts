@@ -51,8 +51,8 @@ export const squads = {
     confirm: "Leave",
     message:
       "You'll lose its feed and leaderboards, and need an invite code to come back. Your results stay in your log.",
-    ownerConfirm: "Choose new owner",
-    ownerTitle: "Transfer ownership first",
+    ownerHint: "Choose a new owner first",
+    ownerTitle: "Make {{name}} the owner and leave?",
     success: "You left {{name}}",
     title: "Leave {{name}}?",
   },

@@ -9,8 +9,7 @@ import { SectionList } from "@/shared/components/SectionList";
 import { formatDayLabel } from "@/shared/dayLabel";
 import { useToday } from "@/shared/hooks/useToday";
 import { groupConsecutive } from "@/utils/groupConsecutive";
-import { formatOrdinal } from "../helpers/formatOrdinal";
-import { ActivityRow } from "./ActivityRow";
+import { FeedRow } from "./FeedRow";
 
 interface SquadFeedProps {
   squad: Squad;
@@ -30,13 +29,8 @@ export function SquadFeed({ squad, header, onRefresh }: SquadFeedProps): ReactEl
       sections={days.map((day) => ({ ...day, header: { title: formatDayLabel(day.key, today) } }))}
       getItemKey={(item) => item.id}
       renderItem={(item) => (
-        <ActivityRow
-          activity={item}
-          detail={
-            item.squadRank === null
-              ? undefined
-              : t("squads.feed.rank", { rank: formatOrdinal(item.squadRank) })
-          }
+        <FeedRow
+          item={item}
           onPress={() => router.push(`/leaderboard/${item.workout.id}?squadId=${squad.id}`)}
         />
       )}

@@ -1,5 +1,5 @@
-import { useFocusEffect, useLocalSearchParams, useRouter } from "expo-router";
-import { type ReactElement, useCallback } from "react";
+import { useLocalSearchParams, useRouter } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Squad } from "@/services/api/generated";
 import { useSquad } from "@/services/api/squads";
@@ -8,6 +8,7 @@ import { ErrorState } from "@/shared/components/ErrorState";
 import { Screen } from "@/shared/components/Screen";
 import { ScrollContent } from "@/shared/components/ScrollContent";
 import { RowsSkeleton } from "@/shared/components/Skeleton";
+import { useRefetchOnFocus } from "../hooks/useRefetchOnFocus";
 
 interface SquadLoaderProps {
   children: (squad: Squad, query: ReturnType<typeof useSquad>) => ReactElement;
@@ -19,9 +20,7 @@ export function SquadLoader({ children }: SquadLoaderProps): ReactElement {
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useSquad(id);
-  const { refetch } = query;
-  // The membership can end at any time, so cached data is checked whenever the screen comes into view.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useRefetchOnFocus(query.refetch);
 
   if (query.data) {
     return children(query.data, query);

@@ -2,7 +2,6 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { Squad } from "@/services/api/generated";
 import { useDeleteSquad, useLeaveSquad, useRotateSquadCode } from "@/services/api/squadMutations";
-import { useDeviceServices } from "@/services/device/DeviceServices";
 import type { SheetAction } from "@/shared/components/ActionSheet";
 import { useConfirmedAction } from "./useConfirmedAction";
 
@@ -10,22 +9,20 @@ import { useConfirmedAction } from "./useConfirmedAction";
 export function useSquadMenuActions({ id, name, role, members }: Squad): SheetAction[] {
   const { t } = useTranslation();
   const router = useRouter();
-  const { requestConfirmation } = useDeviceServices();
   const runConfirmedAction = useConfirmedAction();
-  const rotation = useRotateSquadCode(id);
-  const departure = useLeaveSquad(id);
-  const deletion = useDeleteSquad(id);
+  const rotateMutation = useRotateSquadCode(id);
+  const leaveMutation = useLeaveSquad(id);
+  const deleteMutation = useDeleteSquad(id);
   const otherMemberCount = members.length - 1;
 
   const openSquadList = (): void => router.dismissTo("/squads");
-  const openTransfer = (): void => router.push(`/squad/${id}/transfer`);
 
   function rotateCode(): Promise<boolean> {
     return runConfirmedAction({
       title: t("squads.rotate.title"),
       message: t("squads.rotate.message"),
       confirmLabel: t("squads.rotate.confirm"),
-      action: () => rotation.mutateAsync(),
+      action: () => rotateMutation.mutateAsync(),
       successMessage: t("squads.rotate.success"),
     });
   }
@@ -36,20 +33,9 @@ export function useSquadMenuActions({ id, name, role, members }: Squad): SheetAc
       message: t("squads.leave.message"),
       confirmLabel: t("squads.leave.confirm"),
       isDestructive: true,
-      action: () => departure.mutateAsync(undefined, { onSuccess: openSquadList }),
+      action: () => leaveMutation.mutateAsync(undefined, { onSuccess: openSquadList }),
       successMessage: t("squads.leave.success", { name }),
     });
-  }
-
-  async function offerTransfer(): Promise<void> {
-    const confirmation = {
-      title: t("squads.leave.ownerTitle"),
-      message: t("errors.codes.owner_cannot_leave"),
-      confirmLabel: t("squads.leave.ownerConfirm"),
-    };
-    if (await requestConfirmation(confirmation)) {
-      openTransfer();
-    }
   }
 
   function deleteSquad(): Promise<boolean> {
@@ -58,7 +44,7 @@ export function useSquadMenuActions({ id, name, role, members }: Squad): SheetAc
       message: t("squads.delete.message", { count: otherMemberCount }),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-      action: () => deletion.mutateAsync(undefined, { onSuccess: openSquadList }),
+      action: () => deleteMutation.mutateAsync(undefined, { onSuccess: openSquadList }),
       successMessage: t("squads.delete.success", { name }),
     });
   }
@@ -67,14 +53,22 @@ export function useSquadMenuActions({ id, name, role, members }: Squad): SheetAc
   if (role === "member") {
     return [{ ...leaveAction, isDestructive: true, onPress: leaveSquad }];
   }
-  const successionActions: SheetAction[] = [
-    { label: t("squads.transfer.screenTitle"), icon: "swap-horizontal-outline", onPress: openTransfer },
-    { ...leaveAction, description: t("squads.leave.ownerTitle"), onPress: offerTransfer },
+  const transferActions: SheetAction[] = [
+    {
+      label: t("squads.transfer.screenTitle"),
+      icon: "swap-horizontal-outline",
+      onPress: () => router.push(`/squad/${id}/transfer`),
+    },
+    {
+      ...leaveAction,
+      description: t("squads.leave.ownerHint"),
+      onPress: () => router.push(`/squad/${id}/transfer?isLeaving=true`),
+    },
   ];
   return [
     { label: t("squads.rename"), icon: "create-outline", onPress: () => router.push(`/squad/${id}/rename`) },
     { label: t("squads.rotate.action"), icon: "refresh-outline", onPress: rotateCode },
-    ...(otherMemberCount > 0 ? successionActions : []),
+    ...(otherMemberCount > 0 ? transferActions : []),
     { label: t("squads.delete.action"), icon: "trash-outline", isDestructive: true, onPress: deleteSquad },
   ];
 }

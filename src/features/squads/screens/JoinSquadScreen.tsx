@@ -20,7 +20,7 @@ import { extractInviteCode } from "../helpers/inviteCode";
 export function JoinSquadScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const joining = useJoinSquad();
+  const joinMutation = useJoinSquad();
   const form = useForm({
     resolver: zodResolver(z.object({ inviteCode: createTextField(zSquadJoinInput.shape.inviteCode.min(1)) })),
     defaultValues: { inviteCode: "" },
@@ -32,7 +32,7 @@ export function JoinSquadScreen(): ReactElement {
   }
 
   const submission = useFormSubmission(form, async ({ inviteCode }) => {
-    const squad = await joining.mutateAsync(extractInviteCode(inviteCode), { onError: showFieldError });
+    const squad = await joinMutation.mutateAsync(extractInviteCode(inviteCode), { onError: showFieldError });
     router.replace(`/squad/${squad.id}`);
   });
 

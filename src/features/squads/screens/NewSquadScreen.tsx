@@ -1,19 +1,19 @@
+import { randomUUID } from "expo-crypto";
 import { useRouter } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCreateSquad } from "@/services/api/squadMutations";
-import { createRowIdentity } from "@/services/sync/newRow";
 import { SquadNameForm } from "../components/SquadNameForm";
 
 export function NewSquadScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const creation = useCreateSquad();
+  const createMutation = useCreateSquad();
   // One id for every attempt, so that saving again after a lost response creates no second squad.
-  const [{ id }] = useState(createRowIdentity);
+  const [id] = useState(() => randomUUID());
 
   async function createSquad(name: string): Promise<void> {
-    await creation.mutateAsync({ id, name });
+    await createMutation.mutateAsync({ id, name });
     router.replace(`/squad/${id}`);
   }
 

@@ -9,10 +9,10 @@ import { SquadNameForm } from "../components/SquadNameForm";
 function RenameForm({ squad }: { squad: Squad }): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const renaming = useRenameSquad(squad.id);
+  const renameMutation = useRenameSquad(squad.id);
 
   async function renameSquad(name: string): Promise<void> {
-    await renaming.mutateAsync(name);
+    await renameMutation.mutateAsync(name);
     goBack();
   }
 

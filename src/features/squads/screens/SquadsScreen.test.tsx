@@ -22,8 +22,22 @@ test("lists a squad with its member count and latest result", async () => {
 
   await renderApp({ url: "/squads" });
 
-  expect(await screen.findByRole("button", { name: "6 AM crew" })).toHaveTextContent(/1 member/);
-  expect(screen.getByRole("button", { name: "Athlete two" })).toHaveTextContent(/Fran.*Today.*3:51/);
+  expect(await screen.findByRole("button", { name: "6 AM crew" })).toHaveTextContent(
+    /1 member.*Fran.*Athlete two · Today.*3:51/,
+  );
+});
+
+test("updates the member count on return from a squad", async () => {
+  const squad = buildSquad(buildSquadMember({ userId: SAMPLE_USER_ID }));
+  mockApi.store.squads = [squad];
+  await renderApp({ url: "/squads" });
+  await pressButton("6 AM crew");
+  await screen.findByText("Invite code");
+  squad.members.push(buildSquadMember());
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("2 members · Owner")).toBeVisible();
 });
 
 test("shows a created squad in the list", async () => {

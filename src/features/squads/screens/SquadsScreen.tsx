@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 import { useSquads } from "@/services/api/squads";
 import { SectionList } from "@/shared/components/SectionList";
 import { TabScreen } from "@/shared/components/TabScreen";
-import { useToday } from "@/shared/hooks/useToday";
 import { SquadEntryButtons } from "../components/SquadEntryButtons";
 import { SquadsIntro } from "../components/SquadsIntro";
-import { SquadSummaryRows } from "../components/SquadSummaryRows";
+import { SquadSummaryRow } from "../components/SquadSummaryRow";
+import { useRefetchOnFocus } from "../hooks/useRefetchOnFocus";
 
 export function SquadsScreen(): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
   const query = useSquads();
+  useRefetchOnFocus(query.refetch);
   const squads = query.data ?? [];
   return (
     <TabScreen title={t("common.tabs.squads")}>
@@ -19,7 +19,7 @@ export function SquadsScreen(): ReactElement {
         query={query}
         sections={squads.map((squad) => ({ key: squad.id, items: [squad] }))}
         getItemKey={(squad) => squad.id}
-        renderItem={(squad) => <SquadSummaryRows squad={squad} today={today} />}
+        renderItem={(squad) => <SquadSummaryRow squad={squad} />}
         header={squads.length > 0 && <SquadEntryButtons />}
         emptyState={<SquadsIntro />}
       />

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Squad, SquadMember } from "@/services/api/generated";
@@ -13,17 +14,24 @@ import { useMemberActions } from "../hooks/useMemberActions";
 function OwnerPicker({ squad, query }: { squad: Squad; query: ListQuery }): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { transferOwnership } = useMemberActions(squad);
+  const isLeaving = useLocalSearchParams().isLeaving === "true";
+  const { transferOwnership, transferAndLeave } = useMemberActions(squad);
   const candidates = squad.members.filter(({ role }) => role === "member");
 
   async function selectOwner(member: SquadMember): Promise<void> {
-    if (await transferOwnership(member)) {
+    if (isLeaving) {
+      await transferAndLeave(member);
+    } else if (await transferOwnership(member)) {
       goBack();
     }
   }
 
   return (
-    <Screen title={t("squads.transfer.screenTitle")} subtitle={squad.name} navigation="close">
+    <Screen
+      title={t(isLeaving ? "squads.leave.action" : "squads.transfer.screenTitle")}
+      subtitle={squad.name}
+      navigation="close"
+    >
       <SectionList
         query={query}
         sections={[{ key: "members", header: { title: t("squads.transfer.heading") }, items: candidates }]}
@@ -35,6 +43,7 @@ function OwnerPicker({ squad, query }: { squad: Squad; query: ListQuery }): Reac
   );
 }
 
+/** With the route parameter `isLeaving=true`, the owner also leaves the squad. */
 export function TransferSquadScreen(): ReactElement {
   return <SquadLoader>{(squad, query) => <OwnerPicker squad={squad} query={query} />}</SquadLoader>;
 }
