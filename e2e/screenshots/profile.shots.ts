@@ -65,7 +65,7 @@ test("loading and failed profile", async ({ page }) => {
 
   failFitnessRequests();
   failMeasureRequests();
-  await expect(getButton(page, "Retry")).toHaveCount(3);
+  await expect(getButton(page, "Retry")).toBeVisible();
   await captureScreen(page, "profile-error");
 });
 
@@ -83,6 +83,22 @@ test("body", async ({ page }) => {
   await pressButton(page, "Add measurement");
   await expect(getButton(page, "Save")).toBeVisible();
   await captureScreen(page, "measure-new");
+
+  await pressButton(page, "Close");
+  await pressButton(page, /^Today/);
+  await expect(getButton(page, "Delete measurement")).toBeVisible();
+  await captureScreen(page, "measure-edit");
+});
+
+test("loading and offline body", async ({ page }) => {
+  const failRequests = await holdRequests(page, "/measures*");
+  await openApp(page, await createUser(), "/body");
+  await expect(getButton(page, "Add measurement")).toBeVisible();
+  await captureScreen(page, "body-loading");
+
+  failRequests();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "body-offline");
 });
 
 test("first measurement, offline", async ({ page }) => {

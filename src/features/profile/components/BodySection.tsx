@@ -6,7 +6,6 @@ import { useMeasures } from "@/services/api/measures";
 import { RowGroup } from "@/shared/components/Card";
 import { IconTile } from "@/shared/components/IconTile";
 import { ListRow } from "@/shared/components/ListRow";
-import { LoadErrorBanner } from "@/shared/components/LoadErrorBanner";
 import { SectionHeader } from "@/shared/components/SectionHeader";
 import { Skeleton } from "@/shared/components/Skeleton";
 import { Column } from "@/shared/components/Stack";
@@ -20,7 +19,7 @@ import { TrendSummary } from "./TrendSummary";
 
 const PLOT_HEIGHT = 90;
 
-function BodyInvitation(): ReactElement {
+function EmptyBodyCard(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   return (
@@ -50,14 +49,7 @@ function BodyCard(): ReactElement {
   const syncStatus = measures.find((measure) => measure.syncStatus)?.syncStatus;
 
   if (measures.length === 0) {
-    if (query.data) {
-      return <BodyInvitation />;
-    }
-    return query.error ? (
-      <LoadErrorBanner error={query.error} onRetry={query.refetch} />
-    ) : (
-      <Skeleton height={PLOT_HEIGHT} />
-    );
+    return query.isPending ? <Skeleton height={PLOT_HEIGHT} /> : <EmptyBodyCard />;
   }
   return (
     <RowGroup>

@@ -5,7 +5,7 @@ import type { DomainFitness } from "@/services/api/generated";
 import { HorizontalBar } from "@/shared/charts/HorizontalBar";
 import { Card } from "@/shared/components/Card";
 import { Figure } from "@/shared/components/Figure";
-import { Row } from "@/shared/components/Stack";
+import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { MAX_FITNESS_LEVEL } from "@/shared/training/FitnessLevelRing";
 import { DOMAIN_GROUP_COLORS, type DomainGroupName } from "../helpers/domainGroups";
@@ -24,7 +24,6 @@ export function DomainScoreCard({
   const color = DOMAIN_GROUP_COLORS[groupName];
   return (
     <Card>
-      <Text>{t(`profile.domain.descriptions.${domain}`)}</Text>
       <Row gap="sm" justify="space-between" align="baseline" isWrapping>
         <Figure
           variant="scoreLarge"
@@ -37,11 +36,14 @@ export function DomainScoreCard({
         </Text>
       </Row>
       <HorizontalBar value={score} maxValue={MAX_FITNESS_LEVEL} color={color} />
-      <Text variant="caption" color="onSurfaceVariant">
-        {t(score === null ? "profile.domain.unscoredExplanation" : "profile.domain.scoreExplanation", {
-          group,
-        })}
-      </Text>
+      <Column gap="xs">
+        <Text>{t(`profile.domain.descriptions.${domain}`)}</Text>
+        <Text variant="caption" color="onSurfaceVariant">
+          {t(score === null ? "profile.domain.unscoredExplanation" : "profile.domain.scoreExplanation", {
+            group,
+          })}
+        </Text>
+      </Column>
     </Card>
   );
 }

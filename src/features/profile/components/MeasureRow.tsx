@@ -5,6 +5,7 @@ import type { Measure, MeasureMetric } from "@/services/api/generated";
 import type { SyncedRow } from "@/services/sync/rows";
 import { Figure } from "@/shared/components/Figure";
 import { ListRow } from "@/shared/components/ListRow";
+import { Text } from "@/shared/components/Text";
 import { formatDayLabel } from "@/shared/dayLabel";
 import { useToday } from "@/shared/hooks/useToday";
 import {
@@ -14,7 +15,6 @@ import {
   MEASURE_METRICS,
 } from "@/shared/profile/measureValues";
 import { SyncMark } from "@/shared/sync/SyncMark";
-import { Text } from "@/shared/components/Text";
 import { formatNumber } from "@/utils/numbers";
 
 interface MeasureRowProps {

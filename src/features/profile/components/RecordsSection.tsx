@@ -1,16 +1,16 @@
 import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useBenchmarks } from "@/services/api/catalogue";
 import { useBenchmarkRecords } from "@/services/api/fitness";
 import type { Result, Workout } from "@/services/api/generated";
 import { Icon } from "@/shared/components/Icon";
-import { LoadErrorBanner } from "@/shared/components/LoadErrorBanner";
 import { SectionHeader } from "@/shared/components/SectionHeader";
 import { Skeleton } from "@/shared/components/Skeleton";
 import { Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { Touchable } from "@/shared/components/Touchable";
+import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { radius, spacing } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
 import { ScoreFigure } from "@/shared/training/ScoreFigure";
@@ -23,12 +23,13 @@ function RecordTile({ workout, record }: { workout: Workout; record?: Result }):
   const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable
       onPress={() => router.push(`/workout/${workout.id}`)}
-      style={[styles.tile, !record && styles.emptyTile]}
+      style={[styles.tile, !isNarrow && styles.equalTile, !record && styles.emptyTile]}
     >
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+      <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
         {workout.name}
       </Text>
       {record ? (
@@ -61,11 +62,14 @@ function RecordTiles({ records }: { records: Result[] }): ReactElement {
   );
 }
 
-export function RecordsSection(): ReactElement {
+export function RecordsSection(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const query = useBenchmarkRecords();
   const records = query.data;
+  if (query.isLoadingError) {
+    return null;
+  }
   return (
     <>
       <SectionHeader
@@ -74,13 +78,7 @@ export function RecordsSection(): ReactElement {
           records?.length ? { label: t("common.seeAll"), onPress: () => router.push("/records") } : undefined
         }
       />
-      {records && <RecordTiles records={records} />}
-      {!records &&
-        (query.error ? (
-          <LoadErrorBanner error={query.error} onRetry={query.refetch} />
-        ) : (
-          <Skeleton height={TILE_HEIGHT} />
-        ))}
+      {records ? <RecordTiles records={records} /> : <Skeleton height={TILE_HEIGHT} />}
     </>
   );
 }
@@ -98,5 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  // A third of a narrow screen cannot fit a score such as 1:02:30, so there a tile is sized by its content.
+  equalTile: { flexBasis: 0 },
   emptyTile: { borderStyle: "dashed", borderColor: colors.outline, backgroundColor: "transparent" },
 }));

@@ -4,6 +4,7 @@ import { Figure } from "@/shared/components/Figure";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { formatDayLabel } from "@/shared/dayLabel";
+import { useIsLargeText } from "@/shared/hooks/useIsLargeText";
 import { useToday } from "@/shared/hooks/useToday";
 import { formatQuantity } from "@/shared/profile/measureValues";
 import { countCalendarDays, formatDate } from "@/utils/dates";
@@ -22,6 +23,7 @@ interface TrendSummaryProps {
 export function TrendSummary({ trend, label, variant }: TrendSummaryProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { latestPoint, change, unit, missingSeriesQuery } = trend;
   if (!latestPoint) {
     return null;
@@ -35,7 +37,7 @@ export function TrendSummary({ trend, label, variant }: TrendSummaryProps): Reac
         <Figure variant={variant} value={formatNumber(latestPoint.value, 2)} unit={unit.symbol} />
       </Column>
       {change && !missingSeriesQuery?.isFetching && (
-        <Column accessible align="flex-end">
+        <Column accessible align={isLargeText ? "flex-start" : "flex-end"}>
           <Text variant="rowTitle">
             {change.value === 0
               ? t("body.noChange")

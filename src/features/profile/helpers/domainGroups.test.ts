@@ -19,9 +19,14 @@ test("orders five scores from strengths to weaknesses", () => {
   ]);
 });
 
-test("calls two scores neither strength nor weakness, and lists the unscored domains last", () => {
-  expect(listGroups(buildFitness({ endurance: 40, conditioning: 76 }))).toEqual([
-    ["scored", "conditioning", "endurance"],
-    ["unscored", "strength", "power", "gymnastics"],
-  ]);
+test("groups two scores as neither strengths nor weaknesses", () => {
+  const groups = listGroups(buildFitness({ endurance: 40, conditioning: 76 }));
+
+  expect(groups[0]).toEqual(["scored", "conditioning", "endurance"]);
+});
+
+test("lists the unscored domains last", () => {
+  const groups = listGroups(buildFitness({ endurance: 40, conditioning: 76 }));
+
+  expect(groups.at(-1)).toEqual(["unscored", "strength", "power", "gymnastics"]);
 });

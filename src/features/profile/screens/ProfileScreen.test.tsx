@@ -66,7 +66,23 @@ describe("Profile", () => {
     );
   });
 
-  test("lists every benchmark record behind See all", async () => {
+  test("loads every failed section with one Retry", async () => {
+    storeWeights([80]);
+    mockApi.faults = (["getFitness", "listRecords", "listMeasures"] as const).map((operationId) => ({
+      operationId,
+      drop: "request",
+    }));
+    await renderApp({ url: "/profile" });
+    await screen.findByText("Track your body");
+    mockApi.faults = [];
+
+    await pressButton("Retry");
+
+    expect(await screen.findByLabelText(/^Weight chart: 80 kg/)).toBeVisible();
+    expect(await screen.findByText("Conditioning")).toBeVisible();
+  });
+
+  test("lists every benchmark record after See all", async () => {
     for (const name of ["Annie", "Diane", "Helen", "Karen"]) {
       const result = buildResult(buildWorkout({ name, isBenchmark: true }), { timeS: 500, isPr: true });
       mockApi.store.results.create(SAMPLE_USER_ID, result);

@@ -2,11 +2,16 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useBenchmarkRecords, useFitness } from "@/services/api/fitness";
+import { useMeasures } from "@/services/api/measures";
 import { invalidateRoots } from "@/services/api/queryClient";
 import { IconButton } from "@/shared/components/IconButton";
+import { LoadErrorBanner } from "@/shared/components/LoadErrorBanner";
 import { PullToRefresh } from "@/shared/components/PullToRefresh";
 import { ScrollContent } from "@/shared/components/ScrollContent";
 import { TabScreen } from "@/shared/components/TabScreen";
+import { spacing } from "@/shared/theme/tokens";
 import { BodySection } from "../components/BodySection";
 import { FitnessCard } from "../components/FitnessCard";
 import { RecordsSection } from "../components/RecordsSection";
@@ -15,6 +20,14 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const queryClient = useQueryClient();
+  const failedQuery = [useFitness(), useBenchmarkRecords(), useMeasures().query].find(
+    (query) => query.isLoadingError,
+  );
+
+  function refetchSections(): Promise<void> {
+    return invalidateRoots(queryClient, ["account", "fitness", "measure"]);
+  }
+
   return (
     <TabScreen
       title={t("common.tabs.profile")}
@@ -26,11 +39,12 @@ export function ProfileScreen(): ReactElement {
         />
       }
     >
-      <ScrollContent
-        refreshControl={
-          <PullToRefresh onRefresh={() => invalidateRoots(queryClient, ["account", "fitness", "measure"])} />
-        }
-      >
+      <ScrollContent refreshControl={<PullToRefresh onRefresh={refetchSections} />}>
+        {failedQuery && (
+          <View style={styles.banner}>
+            <LoadErrorBanner error={failedQuery.error} onRetry={refetchSections} />
+          </View>
+        )}
         <FitnessCard />
         <RecordsSection />
         <BodySection />
@@ -38,3 +52,5 @@ export function ProfileScreen(): ReactElement {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.md } });
