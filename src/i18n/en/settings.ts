@@ -60,7 +60,7 @@ export const settings = {
       training: "Your results and ranks, and your workouts that nobody else has logged",
       health: "Your food diary and measurements",
       squads: "Your squad memberships",
-      device: "Your data on this phone, synced or not",
+      device: "Your data on this phone",
     },
     ownedSquads_one: "Your squad gets deleted too",
     ownedSquads_other: "Your squads get deleted too",

@@ -30,13 +30,13 @@ function getInitialValues(): ProfileFormValues {
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const saveProfile = useSaveProfile();
+  const saveMutation = useSaveProfile();
   const form = useForm({
     resolver: zodResolver(createProfileFormSchema()),
     defaultValues: getInitialValues(),
   });
   const submission = useFormSubmission(form, async (profile) => {
-    await saveProfile.mutateAsync(profile);
+    await saveMutation.mutateAsync(profile);
   });
 
   return (

@@ -9,6 +9,7 @@ import { IconTile } from "@/shared/components/IconTile";
 import { LogoMark } from "@/shared/components/LogoMark";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
+import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { spacing } from "@/shared/theme/tokens";
 import { createThemedStyles } from "@/shared/theme/useTheme";
 import { useSignIn } from "../hooks/useSignIn";
@@ -23,15 +24,16 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const { signIn, isSigningIn, errorText } = useSignIn();
   const isAccountDeleted = useSessionStore((state) => state.signOutReason === "accountDeleted");
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <LogoMark size={80} />
+        <LogoMark size={isNarrow ? 64 : 112} />
         <Column gap="xs">
-          <Text role="heading" variant="scoreLarge" style={styles.appName}>
+          <Text role="heading" variant={isNarrow ? "scoreLarge" : "scoreHero"}>
             {t("auth.appName")}
           </Text>
           <Text variant="lead" color="onSurfaceVariant">
@@ -67,7 +69,6 @@ export function SignInScreen(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, padding: spacing.xl },
-  appName: { fontSize: 64, lineHeight: 76 },
-  highlight: { flex: 1, fontWeight: "500" },
+  highlight: { flex: 1 },
   footer: { padding: spacing.lg },
 }));

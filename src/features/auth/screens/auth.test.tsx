@@ -1,15 +1,15 @@
 import { screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { chooseOption, fillField, pressButton } from "@test/actions";
 import { buildProfile, SAMPLE_USER_ID } from "@test/builders";
 import { mockApi } from "@test/mockApi";
 import { startApp } from "@test/renderApp";
 import { signIn } from "@test/session";
-import { router } from "expo-router";
 
 const EMPTY_LOG_TEXT = "No results yet. Log your first workout.";
 
 describe("sign-in", () => {
-  test("takes a returning user to Log", async () => {
+  test("opens Log for a returning user", async () => {
     mockApi.store.profiles.set(SAMPLE_USER_ID, buildProfile());
     startApp();
 
@@ -18,7 +18,7 @@ describe("sign-in", () => {
     expect(await screen.findByText(EMPTY_LOG_TEXT)).toBeVisible();
   });
 
-  test("takes a new user to onboarding", async () => {
+  test("opens onboarding for a new user", async () => {
     startApp();
 
     await pressButton("Sign in");
@@ -106,7 +106,7 @@ describe("onboarding", () => {
     expect(screen.getByLabelText("Birth year")).toHaveDisplayValue("92");
   });
 
-  test("says so when the save fails", async () => {
+  test("shows the offline error when the save fails", async () => {
     await fillProfile();
     mockApi.faults = [{ drop: "request" }];
 

@@ -7,7 +7,7 @@ import { IconTile } from "@/shared/components/IconTile";
 import { ListRow } from "@/shared/components/ListRow";
 import { SectionHeader } from "@/shared/components/SectionHeader";
 
-/** The squads that go with the account. Each opens, so that its ownership can be transferred first. */
+/** The squads that are deleted with the account. Each opens, so that its ownership can be transferred first. */
 export function OwnedSquads({ squads }: { squads: SquadSummary[] }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();

@@ -12,20 +12,20 @@ import { APPEARANCES, saveAppearance, useAppearanceStore } from "@/shared/theme/
 export function PreferencesCard(): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
-  const saveProfile = useSaveProfile();
+  const saveMutation = useSaveProfile();
   const appearance = useAppearanceStore((state) => state.appearance);
   return (
     <Card>
       <Field
         label={t("settings.units")}
-        error={saveProfile.error ? getErrorText(saveProfile.error) : undefined}
+        error={saveMutation.error ? getErrorText(saveMutation.error) : undefined}
       >
         <SegmentedControl
           accessibilityLabel={t("settings.units")}
           options={zUnits.options.map((value) => ({ value, label: t(`settings.unitsOptions.${value}`) }))}
-          value={saveProfile.isPending ? saveProfile.variables.units : profile.units}
-          onChange={(units) => saveProfile.mutate(zProfileInput.parse({ ...profile, units }))}
-          isDisabled={saveProfile.isPending}
+          value={saveMutation.isPending ? saveMutation.variables.units : profile.units}
+          onChange={(units) => saveMutation.mutate(zProfileInput.parse({ ...profile, units }))}
+          isDisabled={saveMutation.isPending}
         />
       </Field>
       <Field label={t("settings.appearance")}>

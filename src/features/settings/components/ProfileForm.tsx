@@ -31,12 +31,12 @@ interface ProfileFormProps {
 export function ProfileForm({ title, renderFields }: ProfileFormProps): ReactElement {
   const goBack = useGoBack();
   const profile = useProfile();
-  const saveProfile = useSaveProfile();
+  const saveMutation = useSaveProfile();
   const form = useForm({
     resolver: zodResolver(createProfileFormSchema()),
     defaultValues: getProfileFormValues(profile),
   });
-  const submission = useFormSubmission(form, (input) => saveProfile.mutateAsync(input).then(goBack));
+  const submission = useFormSubmission(form, (input) => saveMutation.mutateAsync(input).then(goBack));
   return (
     <FormScreen title={title} submission={submission}>
       {renderFields(form.control)}

@@ -34,7 +34,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { requestConfirmation } = useDeviceServices();
   const squadsQuery = useSquads();
-  const deleteAccount = useDeleteAccount();
+  const deleteMutation = useDeleteAccount();
   const ownedSquads = filterOwnedSquads(squadsQuery.data);
 
   // The squads are fetched again first, because the user may have become an owner since the list was cached.
@@ -51,10 +51,10 @@ export function DeleteAccountScreen(): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteAccount.mutateAsync();
+      await deleteMutation.mutateAsync();
     }
   }
-  const deletion = useMutation({ mutationFn: confirmDeletion, retry: false });
+  const submitMutation = useMutation({ mutationFn: confirmDeletion, retry: false });
 
   return (
     <Screen title={t("settings.deletion.title")}>
@@ -78,12 +78,12 @@ export function DeleteAccountScreen(): ReactElement {
         </Card>
       </ScrollContent>
       <Footer>
-        {deletion.error && <Banner message={getErrorText(deletion.error)} />}
+        {submitMutation.error && <Banner message={getErrorText(submitMutation.error)} />}
         <Button
           variant="destructive"
           label={t("settings.deletion.submit")}
-          isLoading={deletion.isPending}
-          onPress={() => deletion.mutate()}
+          isLoading={submitMutation.isPending}
+          onPress={() => submitMutation.mutate()}
         />
       </Footer>
     </Screen>

@@ -1,9 +1,8 @@
 import Constants from "expo-constants";
 import { useRouter } from "expo-router";
-import { t } from "i18next";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useProfile } from "@/services/api/account";
-import type { Profile } from "@/services/api/generated";
 import { Avatar } from "@/shared/components/Avatar";
 import { RowGroup } from "@/shared/components/Card";
 import { Icon } from "@/shared/components/Icon";
@@ -19,18 +18,15 @@ import { PreferencesCard } from "../components/PreferencesCard";
 
 const TARGET_NAMES = ["kcalTarget", "proteinGTarget", "carbsGTarget", "fatGTarget"] as const;
 
-function describeTargets(profile: Profile): string {
-  const parts = TARGET_NAMES.flatMap((name) => {
-    const target = profile[name];
-    return target === null ? [] : t(`settings.targetSummary.${name}`, { value: formatNumber(target) });
-  });
-  return parts.join(" · ") || t("settings.noTargets");
-}
-
 export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
   const router = useRouter();
   const profile = useProfile();
   const signOut = useSignOut();
+  const targetTexts = TARGET_NAMES.flatMap((name) => {
+    const target = profile[name];
+    return target === null ? [] : t(`settings.targetSummary.${name}`, { value: formatNumber(target) });
+  });
   return (
     <Screen title={t("settings.title")}>
       <ScrollContent>
@@ -46,7 +42,7 @@ export function SettingsScreen(): ReactElement {
           />
           <ListRow
             title={t("settings.dailyTargets")}
-            subtitle={describeTargets(profile)}
+            subtitle={targetTexts.join(" · ") || t("settings.noTargets")}
             leading={<IconTile icon="nutrition-outline" />}
             onPress={() => router.push("/settings/targets")}
           />

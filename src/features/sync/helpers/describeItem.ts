@@ -5,8 +5,8 @@ import type { QueueItem, Rejection } from "@/services/sync/queueItem";
 import type { ResourceName, RowOf } from "@/services/sync/resources";
 import type { IconName } from "@/shared/components/Icon";
 import { getErrorCodeText } from "@/shared/errorText";
-import { describeMeasure } from "@/shared/profile/measureValues";
 import { getEntryHref, getEntryTitle } from "@/shared/food/entries";
+import { describeMeasure } from "@/shared/profile/measureValues";
 import { formatScoreText } from "@/shared/training/formatScore";
 import { formatDate } from "@/utils/dates";
 

@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { fillField, pressButton } from "@test/actions";
 import { buildResult, buildWorkout, SAMPLE_USER_ID } from "@test/builders";
 import { disconnectServer, getRequests, mockApi, reconnectServer } from "@test/mockApi";
 import { renderApp, startApp } from "@test/renderApp";
-import { router } from "expo-router";
 
 const readRealTime = Date.now;
 
