@@ -195,6 +195,18 @@ test("an own capped workout", async ({ page }) => {
   await captureScreen(page, "result-past-cap");
 });
 
+test("loading and failed workout", async ({ page }) => {
+  const workout = await addWorkout(await createUser());
+  const failRequests = await holdRequests(page, `/workouts/${workout.id}`);
+  await openApp(page, await createUser(), `/workout/${workout.id}`);
+  await expect(page.getByRole("progressbar").last()).toBeVisible();
+  await captureScreen(page, "detail-loading");
+
+  failRequests();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "detail-error");
+});
+
 test("a deleted workout", async ({ page }) => {
   const user = await createUser();
   const workout = await addWorkout(user);

@@ -1,3 +1,4 @@
+import { getDurationBand } from "@/features/workouts/helpers/durationBand";
 import type { Result, Workout } from "@/services/api/generated";
 import { uniqueBy } from "@/utils/uniqueBy";
 import { buildResult, buildWorkout } from "../fixtures/workouts";
@@ -12,13 +13,14 @@ function getWorkout(store: MockStore, id: string): Workout {
 export const workoutHandlers: Handlers = {
   listMovements: ({ store }) => ({ items: store.movements }),
   listBenchmarks: ({ store }) => ({ items: store.benchmarks }),
-  searchWorkouts: ({ store, userId, query: { q = "", benchmark, type, movement } }) => ({
+  searchWorkouts: ({ store, userId, query: { q = "", benchmark, type, movement, duration } }) => ({
     items: [...store.benchmarks, ...store.workouts.list(userId)].filter(
       (workout) =>
         workout.name.toLowerCase().includes(q.toLowerCase()) &&
         (benchmark === undefined || workout.isBenchmark) &&
         (type === undefined || workout.scoring === type) &&
-        (movement === undefined || workout.movements.includes(movement)),
+        (movement === undefined || workout.movements.includes(movement)) &&
+        (duration === undefined || getDurationBand(workout) === duration),
     ),
     nextPage: null,
   }),

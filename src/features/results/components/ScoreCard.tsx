@@ -32,8 +32,9 @@ export function ScoreCard({ control, context }: ScoreCardProps): ReactElement {
   const label = getScoreLabel(context, isCapped);
   const inputName = workout.scoring === "time" && !isCapped ? "timeS" : "reps";
   const { errors } = useFormState({ control });
-  // The error of the large input takes the space of the preview.
-  const isPreviewReserved = workout.scoring !== "pass_fail" && errors[inputName] === undefined;
+  const scoreError = errors[inputName] ?? errors.rounds ?? errors.setGroups;
+  // An error takes the space of the preview.
+  const isPreviewReserved = workout.scoring !== "pass_fail" && scoreError === undefined;
   const preview = (
     <Column role="status" aria-live="polite" align="center" style={isPreviewReserved && styles.preview}>
       {isKnown && <RecordPreview control={control} context={context} record={record} />}
