@@ -65,7 +65,7 @@ test("picker", async ({ page }) => {
 
   await getButton(page, "See all").first().click();
   await expect(getButton(page, "See all")).toHaveCount(0);
-  await captureScreen(page, "picker-recent");
+  await captureScreen(page, "picker-section");
   await pressButton(page, "Back");
 
   await pressButton(page, "Type");

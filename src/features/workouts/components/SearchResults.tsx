@@ -44,7 +44,7 @@ export function SearchResults({ q, filters, isPicker, onClearFilters }: SearchRe
   const items = uniqueBy(matches, ({ id }) => id).map((workout) => ({
     ...workout,
     record: recordsById.get(workout.id),
-    hasBenchmarkLabel: workout.isBenchmark && !filters.benchmark,
+    hasBenchmarkLabel: workout.isBenchmark && q !== "" && !filters.benchmark,
   }));
 
   const createAction = {

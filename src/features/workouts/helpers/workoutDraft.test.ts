@@ -59,6 +59,17 @@ test("saves an untouched workout unchanged, although its description says more",
   expect(data).toMatchObject({ timeCapS: null, durationS: 450, movements: [], domains: [] });
 });
 
+test.each([[[]], [["Thruster"]]])(
+  "keeps the saved movements %j and domains when the catalogue loads after the editor opened",
+  (movements) => {
+    const workout = buildWorkout({ description: "50 thrusters", movements });
+
+    const { data } = parseDraft(createSavedDraft(workout, []));
+
+    expect(data).toMatchObject({ movements, domains: [] });
+  },
+);
+
 test("updates a saved length that came from the description when the description changes", () => {
   const workout = buildWorkout({ scoring: "rounds_reps", description: "AMRAP 20", durationS: 1200 });
 

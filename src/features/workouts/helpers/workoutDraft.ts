@@ -69,13 +69,19 @@ export function createSavedDraft(workout: Workout, catalogue: Movement[]): Worko
   const { name, description, scoring, visibility } = workout;
   const blankDraft = { ...UNSET_FIELDS, name, description, scoring, visibility };
   const { values } = resolveDraft(blankDraft, catalogue);
+  // Without the catalogue nothing is derived, and an empty saved list would fill once the catalogue arrives.
+  const hasCatalogue = catalogue.length > 0;
   const ownDurationS = workout.durationS === workout.timeCapS ? null : workout.durationS;
   const draft = {
     ...blankDraft,
-    movements: omitIfDerived(workout.movements, values.movements),
+    movements: hasCatalogue ? omitIfDerived(workout.movements, values.movements) : workout.movements,
     timeCapS: omitIfDerived(formatMinutes(workout.timeCapS), values.timeCapS),
     durationS: omitIfDerived(formatMinutes(ownDurationS), values.durationS),
     repUnit: omitIfDerived(workout.repUnit, values.repUnit),
   };
-  return { ...draft, domains: omitIfDerived(workout.domains, resolveDraft(draft, catalogue).values.domains) };
+  const derivedDomains = resolveDraft(draft, catalogue).values.domains;
+  return {
+    ...draft,
+    domains: hasCatalogue ? omitIfDerived(workout.domains, derivedDomains) : workout.domains,
+  };
 }
