@@ -73,7 +73,7 @@ test("a year of meals", async ({ page }) => {
     .getByRole("radio", { name: /food logged/ })
     .last()
     .click();
-  await expect(getText(page, /^[\d,.]+ kcal$/).first()).toBeVisible();
+  await expect(getText(page, /^[\d,.]+\skcal$/).first()).toBeVisible();
   await captureScreen(page, "nutrition-day-past");
 
   await pressButton(page, "Add food to lunch");

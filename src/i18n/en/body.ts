@@ -9,9 +9,9 @@ export const body = {
   noChange: "No change",
   emptyRange: "Nothing in this range. Pick a longer one, or add a measurement.",
   emptyMetric: {
-    weightKg: "Add your weight to see its trend here.",
-    bodyFatPct: "Add your body fat to see its trend here.",
-    waistCm: "Add your waist to see its trend here.",
+    weightKg: "Add your weight to see its trend.",
+    bodyFatPct: "Add your body fat to see its trend.",
+    waistCm: "Add your waist to see its trend.",
   },
   incompleteChart: "Older measurements couldn't be loaded.",
   measurements: "Measurements",

@@ -4,7 +4,7 @@ export const nutrition = {
   macros: { kcal: "Calories", proteinG: "Protein", carbsG: "Carbs", fatG: "Fat" },
   macroInitials: { proteinG: "P", carbsG: "C", fatG: "F" },
   macroUnits: { kcal: "kcal", proteinG: "g", carbsG: "g", fatG: "g" },
-  kcal: "{{value}} kcal",
+  kcal: "{{value}}\u00a0kcal",
   grams: "{{value}} g",
   left: "{{value}} left",
   under: "{{value}} under",
@@ -53,6 +53,6 @@ export const nutrition = {
     footnote:
       "Averages count only finished days with logged food, or today if there are none. A training day is a day with a workout result.",
     emptyTitle: "No food logged in the last {{count}} days",
-    emptyMessage: "Log your meals to see your averages, and how training days compare with rest days.",
+    emptyMessage: "Log your meals to see your averages on training and rest days.",
   },
 };

@@ -9,7 +9,7 @@ export const settings = {
   sexRequired: "Choose one.",
   sexOptions: { female: "Female", male: "Male" },
   birthYear: "Birth year",
-  birthYearHint: "Only used for age brackets. Nobody else sees it.",
+  birthYearHint: "Sets your age bracket. Only you see it.",
   birthYearInvalid: "Enter a year from {{min}} to {{max}}.",
   units: "Units",
   unitsOptions: { metric: "Metric (kg)", imperial: "Imperial (lb)" },

@@ -1,7 +1,7 @@
 export const squads = {
   create: {
     action: "Create",
-    hint: "You'll get an invite code to share. A squad holds up to 50 athletes.",
+    hint: "You'll get an invite code to share with your crew. A squad holds up to 50 athletes.",
     submit: "Create squad",
     title: "New squad",
   },

@@ -26,11 +26,16 @@ import {
 const MACRO_BAR_HEIGHT = 6;
 
 function KcalTotal(total: MacroTotal): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const progress = computeProgress(total);
   return (
     <Column accessible role="summary" aria-label={describeTotal(total)} gap="xs">
       <Row isWrapping align="baseline" justify="space-between" style={styles.wrappingRow}>
-        <Figure variant="scoreLarge" value={formatNumber(total.value, 1)} unit={formatTargetUnit(total)} />
+        <Figure
+          variant={isNarrow ? "scoreMedium" : "scoreLarge"}
+          value={formatNumber(total.value, 1)}
+          unit={formatTargetUnit(total)}
+        />
         {progress && (
           <Text
             variant={progress.isOver ? "captionStrong" : "caption"}

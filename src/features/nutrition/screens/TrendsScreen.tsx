@@ -11,16 +11,14 @@ import { Screen } from "@/shared/components/Screen";
 import { ScrollContent } from "@/shared/components/ScrollContent";
 import { SectionHeader } from "@/shared/components/SectionHeader";
 import { SegmentedControl } from "@/shared/components/SegmentedControl";
-import { Skeleton } from "@/shared/components/Skeleton";
-import { Column } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { useToday } from "@/shared/hooks/useToday";
 import { spacing } from "@/shared/theme/tokens";
 import { addCalendarDays } from "@/utils/dates";
 import { TotalsCard } from "../components/TotalsCard";
-import { TotalsSkeleton } from "../components/TotalsSkeleton";
 import { TrainingComparison } from "../components/TrainingComparison";
 import { TrendCard } from "../components/TrendCard";
+import { TrendsSkeleton } from "../components/TrendsSkeleton";
 import { buildTrend } from "../helpers/trends";
 
 const PERIOD_DAY_COUNTS = [7, 30, 90];
@@ -77,12 +75,7 @@ export function TrendsScreen(): ReactElement {
       <ScrollContent refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
         {days && <Trends days={days.slice(-dayCount)} />}
         {!days && query.error && <ErrorState error={query.error} onRetry={query.refetch} />}
-        {query.isPending && (
-          <Column accessible role="progressbar" aria-label={t("common.loading")} gap="md">
-            <Skeleton height={380} />
-            <TotalsSkeleton />
-          </Column>
-        )}
+        {query.isPending && <TrendsSkeleton />}
       </ScrollContent>
     </Screen>
   );

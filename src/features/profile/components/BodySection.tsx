@@ -7,7 +7,6 @@ import { RowGroup } from "@/shared/components/Card";
 import { IconTile } from "@/shared/components/IconTile";
 import { ListRow } from "@/shared/components/ListRow";
 import { SectionHeader } from "@/shared/components/SectionHeader";
-import { Skeleton } from "@/shared/components/Skeleton";
 import { Column } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { MEASURE_METRICS } from "@/shared/profile/measureValues";
@@ -15,6 +14,7 @@ import { SyncMark } from "@/shared/sync/SyncMark";
 import { spacing } from "@/shared/theme/tokens";
 import { useMeasureTrend } from "../hooks/useMeasureTrend";
 import { TrendChart } from "./TrendChart";
+import { TrendSkeleton } from "./TrendSkeleton";
 import { TrendSummary } from "./TrendSummary";
 
 const PLOT_HEIGHT = 90;
@@ -49,7 +49,7 @@ function BodyCard(): ReactElement {
   const syncStatus = measures.find((measure) => measure.syncStatus)?.syncStatus;
 
   if (measures.length === 0) {
-    return query.isPending ? <Skeleton height={PLOT_HEIGHT} /> : <EmptyBodyCard />;
+    return query.isPending ? <TrendSkeleton plotHeight={PLOT_HEIGHT} /> : <EmptyBodyCard />;
   }
   return (
     <RowGroup>

@@ -7,7 +7,7 @@ import type { Result, Workout } from "@/services/api/generated";
 import { Icon } from "@/shared/components/Icon";
 import { SectionHeader } from "@/shared/components/SectionHeader";
 import { Skeleton } from "@/shared/components/Skeleton";
-import { Row } from "@/shared/components/Stack";
+import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { Touchable } from "@/shared/components/Touchable";
 import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
@@ -62,6 +62,20 @@ function RecordTiles({ records }: { records: Result[] }): ReactElement {
   );
 }
 
+function RecordTilesSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="sm">
+      {Array.from({ length: TILE_COUNT }, (_value, index) => (
+        <Column key={index} style={[styles.tile, styles.equalTile]}>
+          <Skeleton width="50%" height={12} />
+          <Skeleton width="75%" height={24} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
 export function RecordsSection(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
@@ -78,7 +92,7 @@ export function RecordsSection(): ReactNode {
           records?.length ? { label: t("common.seeAll"), onPress: () => router.push("/records") } : undefined
         }
       />
-      {records ? <RecordTiles records={records} /> : <Skeleton height={TILE_HEIGHT} />}
+      {records ? <RecordTiles records={records} /> : <RecordTilesSkeleton />}
     </>
   );
 }

@@ -6,15 +6,25 @@ import { SegmentedControl } from "@/shared/components/SegmentedControl";
 import { type MeasureRange, RANGE_DAY_COUNTS } from "../helpers/measureTrend";
 import { useMeasureTrend } from "../hooks/useMeasureTrend";
 import { TrendChart } from "./TrendChart";
+import { TrendSkeleton } from "./TrendSkeleton";
 import { TrendSummary } from "./TrendSummary";
 
 const RANGES = Object.keys(RANGE_DAY_COUNTS) as MeasureRange[];
 const PLOT_HEIGHT = 150;
 
-export function TrendCard({ metric }: { metric: MeasureMetric }): ReactElement {
+export function TrendCard({
+  metric,
+  isLoading,
+}: {
+  metric: MeasureMetric;
+  isLoading: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const [range, setRange] = useState<MeasureRange>("quarter");
   const trend = useMeasureTrend(metric, range);
+  if (isLoading) {
+    return <TrendSkeleton plotHeight={PLOT_HEIGHT} />;
+  }
   return (
     <Card>
       <TrendSummary trend={trend} label={t("body.latest")} variant="scoreLarge" />

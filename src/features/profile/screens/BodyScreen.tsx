@@ -25,6 +25,7 @@ export function BodyScreen(): ReactElement {
   const params = useLocalSearchParams();
   const [metric, setMetric] = useState(zMeasureMetric.catch("weightKg").parse(params.metric));
   const { rows: measures, query } = useMeasures();
+  const isLoading = query.isPending && measures.length === 0;
 
   const header = (
     <Column gap="md">
@@ -34,7 +35,7 @@ export function BodyScreen(): ReactElement {
         value={metric}
         onChange={setMetric}
       />
-      <TrendCard metric={metric} />
+      <TrendCard metric={metric} isLoading={isLoading} />
     </Column>
   );
   return (
@@ -42,7 +43,7 @@ export function BodyScreen(): ReactElement {
       <SyncBanner />
       <SectionList
         query={query}
-        header={measures.length > 0 && header}
+        header={(isLoading || measures.length > 0) && header}
         sections={[{ key: "measures", header: { title: t("body.measurements") }, items: measures }]}
         getItemKey={(measure) => measure.id}
         renderItem={(measure) => <MeasureRow measure={measure} metric={metric} />}

@@ -1,6 +1,6 @@
 import { useIsFocused, useRouter } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,9 +10,11 @@ import { IconButton } from "@/shared/components/IconButton";
 import { Screen } from "@/shared/components/Screen";
 import { Row } from "@/shared/components/Stack";
 import { formatMealParams, useMealParams } from "@/shared/food/meals";
+import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
 import { useToday } from "@/shared/hooks/useToday";
 import { spacing } from "@/shared/theme/tokens";
 import { ColorSchemeContext } from "@/shared/theme/useTheme";
+import { hideToast } from "@/shared/toastStore";
 import { ScanStatus } from "../components/ScanStatus";
 import { TypeCodeSheet } from "../components/TypeCodeSheet";
 import { useCameraPermission } from "../hooks/useCameraPermission";
@@ -23,6 +25,7 @@ export function ScannerScreen(): ReactElement {
   const router = useRouter();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowScreen();
   const today = useToday();
   const { Camera } = useDeviceServices().barcodeScanner;
   const mealParams = useMealParams();
@@ -32,6 +35,9 @@ export function ScannerScreen(): ReactElement {
   const { status } = scanner.state;
   const isCameraActive =
     isFocused && permission === "granted" && (status === "scanning" || status === "lookingUp");
+  const buttonStyle = [styles.button, !isNarrow && styles.equalButton];
+  // A toast from the previous screen would be unreadable on this dark background.
+  useEffect(hideToast, []);
 
   return (
     <ColorSchemeContext value="dark">
@@ -69,14 +75,14 @@ export function ScannerScreen(): ReactElement {
               label={t("scanner.typeCode")}
               isDisabled={status === "lookingUp"}
               onPress={() => scanner.setStatus("typing")}
-              style={styles.button}
+              style={buttonStyle}
             />
             <Button
               variant="secondary"
               icon="search-outline"
               label={t("scanner.search")}
               onPress={() => router.dismissTo({ pathname: "/food/search", params: mealParams })}
-              style={styles.button}
+              style={buttonStyle}
             />
           </Row>
         </View>
@@ -92,5 +98,6 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   status: { flexGrow: 1, justifyContent: "center" },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  button: { flexGrow: 1, minWidth: "48%" },
+  button: { flexGrow: 1 },
+  equalButton: { minWidth: "48%" },
 });
