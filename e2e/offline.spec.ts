@@ -33,7 +33,7 @@ test("check 11: a result logged in airplane mode is pending, then syncs", async 
 
   await goOnline(page);
 
-  await expect(getButton(page, /Heavy single PR Rx 235 lb/)).toBeVisible();
+  await expect(getButton(page, /Heavy single Rx PR 235 lb/)).toBeVisible();
   await expect(getText(page, "Pending")).toHaveCount(0);
 });
 
@@ -42,8 +42,8 @@ test("check 11: a pending result survives a restart in airplane mode, then syncs
 
   await page.reload();
   await expect(getButton(page, /Heavy single Pending 235 lb/)).toBeVisible();
-  await expect(getButton(page, /Heavy single PR Rx 225 lb/)).toBeVisible();
+  await expect(getButton(page, /Heavy single Rx PR 225 lb/)).toBeVisible();
   await goOnline(page);
 
-  await expect(getButton(page, /Heavy single PR Rx 235 lb/)).toBeVisible();
+  await expect(getButton(page, /Heavy single Rx PR 235 lb/)).toBeVisible();
 });
