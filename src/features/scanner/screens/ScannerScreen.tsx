@@ -70,6 +70,7 @@ export function ScannerScreen(): ReactElement {
           </ScrollView>
           <Row gap="sm" isWrapping style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
             <Button
+              isCompact={isNarrow}
               variant="secondary"
               icon="keypad-outline"
               label={t("scanner.typeCode")}
@@ -78,6 +79,7 @@ export function ScannerScreen(): ReactElement {
               style={buttonStyle}
             />
             <Button
+              isCompact={isNarrow}
               variant="secondary"
               icon="search-outline"
               label={t("scanner.search")}
