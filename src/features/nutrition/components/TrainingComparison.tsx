@@ -63,7 +63,12 @@ export function TrainingComparison({ days }: { days: DailyTotals[] }): ReactElem
           {DAY_KINDS.map((kind) => {
             const value = averages[kind]?.[name];
             return (
-              <Column key={kind} isFlexible align="flex-end">
+              <Column
+                key={kind}
+                isFlexible={!isLargeText}
+                align="flex-end"
+                style={isLargeText && styles.halfWidth}
+              >
                 <Figure
                   variant="scoreSmall"
                   value={value === undefined ? t("nutrition.noValue") : formatNumber(value)}
@@ -81,4 +86,5 @@ export function TrainingComparison({ days }: { days: DailyTotals[] }): ReactElem
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   fullWidth: { width: "100%" },
+  halfWidth: { width: "50%" },
 });
