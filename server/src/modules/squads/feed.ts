@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gte, inArray, type SQL, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { profiles } from "../../db/schema/profiles.ts";
 import { bestResults } from "../../db/schema/rankings.ts";
@@ -95,22 +95,21 @@ export async function listFeed(
   squadId: string,
   cursor: string | undefined,
 ): Promise<Page<SquadFeedItem>> {
-  // Sorting the index entries first leaves only one page of results and workouts to be read from their tables.
-  const sortedKeys = db
-    .select({ performedOn: results.performedOn, createdAt: results.createdAt, id: results.id })
+  // Sorting before the joins leaves only one page of workouts to be read. The alias keeps the columns of `results` valid.
+  const sortedResults = db
+    .select(getTableColumns(results))
     .from(squadMembers)
     .innerJoin(results, eq(results.userId, squadMembers.userId))
     .where(and(eq(squadMembers.squadId, squadId), isInFeedPeriod(), isAfterResultCursor(cursor)))
     .orderBy(...NEWEST_RESULT_FIRST)
-    .as("sorted_keys");
+    .as("results");
   const rows = await db
     .select(activityColumns)
-    .from(sortedKeys)
-    .innerJoin(results, eq(results.id, sortedKeys.id))
+    .from(sortedResults)
     .innerJoin(profiles, eq(profiles.id, results.userId))
     .innerJoin(workouts, eq(workouts.id, results.workoutId))
     .where(IS_PUBLIC)
-    .orderBy(desc(sortedKeys.performedOn), desc(sortedKeys.createdAt), desc(sortedKeys.id))
+    .orderBy(...NEWEST_RESULT_FIRST)
     .limit(PAGE_SIZE + 1);
   const page = createResultPage(rows, PAGE_SIZE);
   return { ...page, items: await addSquadRanks(db, squadId, page.items) };
