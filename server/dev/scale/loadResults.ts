@@ -77,5 +77,7 @@ export async function loadResults(
   await dropFullDistribution(db);
   await restoreIndexes(db, ["results"]);
   await db.execute(sql`vacuum analyze results`);
-  await runForAllUsers("Computing fitness levels", ({ tx }, { userIds }) => updateFitnessScores(tx, userIds));
+  await runForAllUsers("Computing fitness levels", ({ tx }, { userIds }) =>
+    updateFitnessScores(tx, { userIds }),
+  );
 }

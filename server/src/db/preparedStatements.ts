@@ -20,9 +20,13 @@ export function definePreparedQuery<Query extends object>(
   };
 }
 
-/** Like `db.execute` without a result. Each distinct text of `statement` stays prepared on the connection. */
-export async function executePrepared(db: Queryable, statement: SQL): Promise<void> {
+/** Compiles `statement` once. The returned function runs it with the `values` of its placeholders, and returns no rows. */
+export function definePreparedStatement(
+  statement: SQL,
+): (db: Queryable, values: Record<string, unknown>) => Promise<void> {
   const query = dialect.sqlToQuery(statement);
   const name = createHash("sha1").update(query.sql).digest("hex");
-  await db._.session.prepareQuery(query, undefined, name, false).execute();
+  return async (db, values) => {
+    await db._.session.prepareQuery(query, undefined, name, false).execute(values);
+  };
 }

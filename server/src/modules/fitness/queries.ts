@@ -4,12 +4,12 @@ import { domainScores } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
 import { domainEnum, type WorkoutRow, workouts } from "../../db/schema/workouts.ts";
 import { listBenchmarks } from "../catalogue/queries.ts";
-import { updatePercentiles } from "../leaderboards/percentiles.ts";
+import { definePercentileUpdate, PERCENTILE } from "../leaderboards/percentiles.ts";
 import { findProfile, lockProfile } from "../profiles/queries.ts";
 import { listResultsWhere, type ResultWithWorkout } from "../results/queries.ts";
 import type { Domain, DomainFitness, Fitness } from "./schemas.ts";
 import {
-  isRecentResult,
+  IS_RECENT_RESULT,
   MIN_SCORED_DOMAIN_COUNT,
   selectDomainResults,
   selectRecentBestResults,
@@ -18,6 +18,8 @@ import {
 import { getStrengthsAndWeaknesses } from "./strengths.ts";
 
 const SUGGESTIONS_PER_DOMAIN = 3;
+
+const updateRecentPercentiles = definePercentileUpdate(PERCENTILE, IS_RECENT_RESULT);
 
 type DomainResult = DomainFitness["results"][number] & { domain: Domain };
 
@@ -45,8 +47,8 @@ function listUntriedBenchmarks(db: Queryable, userId: string): Promise<WorkoutRo
 export function refreshFitness(db: Queryable, userId: string): Promise<Fitness> {
   return db.transaction(async (tx) => {
     await lockProfile(tx, userId);
-    await updatePercentiles(tx, { userIds: [userId] }, { condition: isRecentResult() });
-    await updateFitnessScores(tx, [userId]);
+    await updateRecentPercentiles(tx, { userIds: [userId] });
+    await updateFitnessScores(tx, { userIds: [userId] });
     const profile = await findProfile(tx, userId);
     const scores = await tx
       .select()

@@ -1,10 +1,10 @@
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { results } from "../../db/schema/results.ts";
 import { BEST_RESULT_FIRST } from "../results/personalRecord.ts";
-import { isInScope, joinProfiles, type ResultScope } from "../results/scope.ts";
+import { isInScope, joinProfiles, type StatementScope } from "../results/scope.ts";
 
 /** Returns an insert without a conflict clause. `source` has the columns of `results`. */
-export function insertBestResults(source: SQLWrapper, scope: ResultScope): SQL {
+export function insertBestResults(source: SQLWrapper, scope: StatementScope): SQL {
   return sql`
     insert into best_results as stored (user_id, workout_id, result_id, sort_key, performed_on, sex, birth_year)
     select distinct on (user_id, workout_id) user_id, workout_id, results.id, sort_key, performed_on, sex, birth_year
@@ -16,7 +16,7 @@ export function insertBestResults(source: SQLWrapper, scope: ResultScope): SQL {
 }
 
 /** Unlike a PR, a best result can be a failed attempt: the users who passed are compared with those who did not. */
-export function upsertBestResults(scope: ResultScope): SQL {
+export function upsertBestResults(scope: StatementScope): SQL {
   return sql`
     ${insertBestResults(results, scope)}
     on conflict (user_id, workout_id) do update
@@ -27,7 +27,7 @@ export function upsertBestResults(scope: ResultScope): SQL {
 }
 
 /** Returns the statement that deletes the rows for which `upsertBestResults` finds no ranked result. */
-export function deleteUnrankedBestResults(scope: ResultScope): SQL {
+export function deleteUnrankedBestResults(scope: StatementScope): SQL {
   return sql`
     delete from best_results
     where (user_id, workout_id) in (

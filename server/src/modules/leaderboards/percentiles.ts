@@ -1,9 +1,8 @@
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import type { Queryable } from "../../db/connection.ts";
 import { scoreDistribution } from "../../db/schema/rankings.ts";
 import { results } from "../../db/schema/results.ts";
 import type { PeriodicTask } from "../../maintenance/runTask.ts";
-import { executeForUsers, isInScope, joinProfiles, type ResultScope } from "../results/scope.ts";
+import { defineScopedUpdate, isInScope, joinProfiles, type ScopedUpdate } from "../results/scope.ts";
 
 /** A percentile needs this many other users of the same sex on the workout. */
 export const MIN_OTHER_USER_COUNT = 20;
@@ -44,24 +43,21 @@ export const COUNTED_PERCENTILE: SQL = sql`(
 /** The percentile of a ranked result. Only a pool that is too small for `score_distribution` is counted. */
 export const PERCENTILE: SQL = sql`coalesce(${lookUpPercentile(scoreDistribution)}, ${COUNTED_PERCENTILE})`;
 
-export async function updatePercentiles(
-  tx: Queryable,
-  scope: ResultScope,
-  { percentile = PERCENTILE, condition }: { percentile?: SQL; condition?: SQL } = {},
-): Promise<void> {
-  await executeForUsers(
-    tx,
-    scope.userIds,
-    sql`
-    with computed as materialized (
-      select results.id, percentile as stored_percentile, case when is_ranked then ${percentile} end as percentile
-      from results
-      ${joinProfiles(scope)}
-      where ${and(isInScope(results, scope), condition)}
-    )
-    update results set percentile = computed.percentile
-    from computed
-    where results.id = computed.id and computed.percentile is distinct from computed.stored_percentile
-  `,
+/** Defines the update that stores `percentile` on the results in a scope that match `condition`. */
+export function definePercentileUpdate(percentile: SQL, condition?: SQL): ScopedUpdate {
+  return defineScopedUpdate(
+    (scope) => sql`
+      with computed as materialized (
+        select results.id, percentile as stored_percentile, case when is_ranked then ${percentile} end as percentile
+        from results
+        ${joinProfiles(scope)}
+        where ${and(isInScope(results, scope), condition)}
+      )
+      update results set percentile = computed.percentile
+      from computed
+      where results.id = computed.id and computed.percentile is distinct from computed.stored_percentile
+    `,
   );
 }
+
+export const updatePercentiles = definePercentileUpdate(PERCENTILE);

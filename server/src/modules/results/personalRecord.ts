@@ -1,6 +1,6 @@
 import { type SQL, sql } from "drizzle-orm";
 import { results } from "../../db/schema/results.ts";
-import { isInScope, type ResultScope } from "./scope.ts";
+import { isInScope, type StatementScope } from "./scope.ts";
 
 /** Orders one user's results on one workout: the better score, then the earlier result. */
 export const BEST_RESULT_FIRST = sql`results.sort_key, results.performed_on, results.created_at, results.id`;
@@ -13,7 +13,7 @@ export const IS_PERSONAL_RECORD = sql`${IS_ELIGIBLE} and 1 = row_number() over (
 )`;
 
 /** Returns the statement that marks each user's best result on each workout, and no other, as the personal record. */
-export function markPersonalRecords(scope: ResultScope): SQL {
+export function markPersonalRecords(scope: StatementScope): SQL {
   return sql`
     update results set is_pr = computed.is_pr
     from (

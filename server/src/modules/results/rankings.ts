@@ -4,19 +4,15 @@ import { updateFitnessScores } from "../fitness/scores.ts";
 import { deleteUnrankedBestResults, upsertBestResults } from "../leaderboards/bestResults.ts";
 import { updatePercentiles } from "../leaderboards/percentiles.ts";
 import { markPersonalRecords } from "./personalRecord.ts";
-import { executeForUsers, type ResultScope } from "./scope.ts";
+import { defineScopedUpdate, type ResultScope } from "./scope.ts";
 
 /** Updates what follows from the users' own results alone. The parts write different rows, so they share one round trip. */
-export async function updateRecords(tx: Queryable, scope: ResultScope): Promise<void> {
-  await executeForUsers(
-    tx,
-    scope.userIds,
-    sql`
+export const updateRecords = defineScopedUpdate(
+  (scope) => sql`
     with marked as (${markPersonalRecords(scope)}), deleted as (${deleteUnrankedBestResults(scope)})
     ${upsertBestResults(scope)}
   `,
-  );
-}
+);
 
 /**
  * Updates PRs, best results, percentiles, domain scores and fitness levels. Requires the users' profile locks.
@@ -25,5 +21,5 @@ export async function updateRecords(tx: Queryable, scope: ResultScope): Promise<
 export async function updateRankings(tx: Queryable, scope: ResultScope): Promise<void> {
   await updateRecords(tx, scope);
   await updatePercentiles(tx, scope);
-  await updateFitnessScores(tx, scope.userIds);
+  await updateFitnessScores(tx, scope);
 }

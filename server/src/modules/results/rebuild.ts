@@ -6,10 +6,10 @@ import { selectScoreDistribution } from "../../db/schema/rankings.ts";
 import { runTask } from "../../maintenance/runTask.ts";
 import { updateFitnessScores } from "../fitness/scores.ts";
 import {
+  definePercentileUpdate,
   lookUpPercentile,
   MIN_OTHER_USER_COUNT,
   scoreDistributionTask,
-  updatePercentiles,
 } from "../leaderboards/percentiles.ts";
 import { lockProfiles } from "../profiles/queries.ts";
 import { updateRecords } from "./rankings.ts";
@@ -21,6 +21,8 @@ const FULL_DISTRIBUTION = sql.identifier("full_score_distribution");
 
 /** Valid from `createFullDistribution` until `dropFullDistribution`. */
 export const BULK_PERCENTILE = lookUpPercentile(FULL_DISTRIBUTION);
+
+const updateBulkPercentiles = definePercentileUpdate(BULK_PERCENTILE);
 
 export async function dropFullDistribution(db: Queryable): Promise<void> {
   await db.execute(sql`drop table if exists ${FULL_DISTRIBUTION}`);
@@ -85,8 +87,8 @@ async function updateAllRankings(db: Database, reportProgress: (message: string)
   await updateAllUsers(
     db,
     async (tx, userIds) => {
-      await updatePercentiles(tx, { userIds }, { percentile: BULK_PERCENTILE });
-      await updateFitnessScores(tx, userIds);
+      await updateBulkPercentiles(tx, { userIds });
+      await updateFitnessScores(tx, { userIds });
     },
     (percent) => reportProgress(`Building percentiles and fitness levels: ${percent}%`),
   );
