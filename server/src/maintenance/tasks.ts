@@ -3,13 +3,14 @@ import { deleteExpiredSessionsTask } from "../modules/auth/tasks.ts";
 import { refreshFoodWordsTask, updateFoodPopularityTask } from "../modules/foods/tasks.ts";
 import { refreshWorkoutSearchTask } from "../modules/workouts/discovery/refreshTask.ts";
 import { scoreDistributionTask } from "../modules/leaderboards/percentiles.ts";
-import { leaderboardCountsTask } from "../modules/leaderboards/ranks.ts";
+import { leaderboardChangesTask, leaderboardCountsTask } from "../modules/leaderboards/counts.ts";
 import { type PeriodicTask, runTask } from "./runTask.ts";
 
 /** The work that the server repeats, in order. A concurrent view refresh needs a unique index on the view. */
 export const PERIODIC_TASKS: PeriodicTask[] = [
   scoreDistributionTask,
   leaderboardCountsTask,
+  leaderboardChangesTask,
   refreshWorkoutSearchTask,
   refreshFoodWordsTask,
   updateFoodPopularityTask,

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { results as resultsTable } from "../../src/db/schema/results.ts";
 import { squadMembers, squads } from "../../src/db/schema/squads.ts";
 import { workouts as workoutsTable } from "../../src/db/schema/workouts.ts";
-import { summarizeLeaderboards } from "../../src/modules/leaderboards/ranks.ts";
+import { mergeLeaderboardChanges, summarizeLeaderboards } from "../../src/modules/leaderboards/counts.ts";
 import { getCurrentYear } from "../../src/modules/profiles/schemas.ts";
 import { rebuildRankings } from "../../src/modules/results/rebuild.ts";
 import { computeScore } from "../../src/modules/results/score.ts";
@@ -147,6 +147,10 @@ export async function runScenario(server: TestServer, seed: number, rangeSize?: 
   };
   for (let index = 0; index < OPERATION_COUNT; index++) {
     await draw(fc.constantFrom(...Object.values(operations)))();
+    // The reads then meet both merged changes and later ones.
+    if (index === OPERATION_COUNT / 2) {
+      await mergeLeaderboardChanges(server.db);
+    }
   }
 
   return { users, workouts, results, squadId };

@@ -2,8 +2,6 @@ import { and, count, desc, eq, sql } from "drizzle-orm";
 import type { Queryable } from "../../db/connection.ts";
 import { getOnlyRow } from "../../db/rows.ts";
 import { bestResults, leaderboardCounts } from "../../db/schema/rankings.ts";
-import type { PeriodicTask } from "../../maintenance/runTask.ts";
-import { MIN_SCALED_SORT_KEY } from "../results/sortKey.ts";
 import { isOnLeaderboard, isOnWorldLeaderboard, type LeaderboardSelection } from "./filter.ts";
 
 /** Ties go to the earlier date and then to the user id, so that no two users share a rank. */
@@ -18,42 +16,6 @@ export interface RankAndCount {
 }
 
 const COUNT_POSITION = [leaderboardCounts.sortKey, leaderboardCounts.performedOn];
-
-/**
- * Replaces all of `leaderboard_counts` with ranges of about `rangeSize` users on each leaderboard of `minUserCount` or more.
- * It is one statement, so it deletes exactly the changes that its counts include. Rows with the same score and date share
- * a range, and Rx and scaled rows never do.
- */
-export async function summarizeLeaderboards(
-  db: Queryable,
-  { minUserCount, rangeSize }: { minUserCount: number; rangeSize: number },
-): Promise<void> {
-  await db.execute(sql`
-    with deleted as (delete from leaderboard_counts)
-    insert into leaderboard_counts (workout_id, is_range, sort_key, performed_on, sex, birth_year, user_count)
-    select workout_id, true, ranges.*
-    from (select workout_id from best_results group by workout_id having count(*) >= ${minUserCount}) as large
-    cross join lateral (
-      select start_sort_key, start_date, sex, birth_year, count(*) from (
-        select sex, birth_year, first_value(sort_key) over same_range as start_sort_key,
-          first_value(performed_on) over same_range as start_date
-        from (
-          select sort_key, performed_on, sex, birth_year,
-            rank() over (order by sort_key, performed_on) / ${rangeSize} as range_number
-          from best_results where workout_id = large.workout_id
-        ) as numbered
-        window same_range as (partition by range_number, sort_key < ${MIN_SCALED_SORT_KEY} order by sort_key, performed_on)
-      ) as assigned
-      group by start_sort_key, start_date, sex, birth_year
-    ) as ranges
-  `);
-}
-
-export const leaderboardCountsTask: PeriodicTask = {
-  name: "summarize_leaderboards",
-  intervalMinutes: 6 * 60,
-  run: (tx) => summarizeLeaderboards(tx, { minUserCount: 50_000, rangeSize: 10_000 }),
-};
 
 /** Returns the start of the range that holds `position`, or of any range without a `position`. */
 async function findRangeStart(
