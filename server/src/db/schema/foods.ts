@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   customType,
   index,
   integer,
@@ -55,6 +56,8 @@ export const foods = pgTable(
     contributedBy: uuid().references(() => profiles.id, { onDelete: "set null" }),
     /** Set only on a private food, which no other user sees and which is deleted with the account. */
     ownerId: uuid().references(() => profiles.id, { onDelete: "cascade" }),
+    /** The owner deleted this private food. The row stays, since saved and queued entries refer to it. */
+    isDeleted: boolean().notNull().default(false),
     /** How commonly the food is eaten according to its publisher's data. 0 is neutral. */
     prominence: smallint().notNull().default(0),
     /** The number of users who logged the food recently. A periodic task updates it. */
@@ -81,11 +84,11 @@ export const foods = pgTable(
     uniqueIndex("foods_ext_code_index").on(table.publisher, table.extCode),
     index("foods_contributor_index").on(table.contributedBy),
     index("foods_owner_index").on(table.ownerId),
-    // Each tier's index scan also reads the whole pending list, so that list is kept short.
+    // Without a pending list, which each of a search's 48 index scans would read in full.
     index("foods_search_index")
       .using("gin", table.searchVector)
       .where(sql`owner_id is null`)
-      .with({ gin_pending_list_limit: 64 }),
+      .with({ fastupdate: "off" }),
   ],
 );
 

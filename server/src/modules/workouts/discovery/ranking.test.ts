@@ -171,3 +171,18 @@ test.each([{ q: "old serpen" }, { movement: "Sots press" }])(
     expect(await searchWorkoutNames(user, query)).toEqual(["Old serpentine"]);
   },
 );
+
+test("pages once through each match that is older than the 5,000 newest", async () => {
+  const olderWorkouts = await insertWorkouts(
+    server,
+    Array.from({ length: 200 }, () => ({ name: "Old basalt", createdAt: new Date(0) })),
+  );
+  await insertWorkouts(
+    server,
+    Array.from({ length: 5001 }, () => ({ name: "Newer" })),
+  );
+
+  const pages = await searchIdPages("basalt");
+
+  expect(pages.flat().sort()).toEqual(olderWorkouts.map((workout) => workout.id).sort());
+});

@@ -6,12 +6,13 @@ import type { WordAlternatives } from "../../search/tsQuery.ts";
 import { splitSearchWords } from "../../search/words.ts";
 import { addMisspelledBenchmarks } from "./misspelledBenchmarks.ts";
 import type { WorkoutSearchQuery } from "./schemas.ts";
-import { selectIndexedIds, selectNewestIds, selectRankedIds } from "./sources.ts";
+import { selectIndexedIds, selectNewestIds, selectRankedIds, selectSampleIds } from "./sources.ts";
 import { buildFilterTsQueries, buildWordTsQueries, matchAttribute } from "./tsQuery.ts";
 import { addCompletions, findWorkoutWordCorrections } from "./vocabulary.ts";
 
 /** Thousands of users name a workout "Row". More of them at the top would bury the benchmarks. */
 const MAX_COMMUNITY_EXACT_MATCH_COUNT = 10;
+const MAX_SAMPLE_MATCH_COUNT = 100;
 const MAX_OLDER_MATCH_COUNT = 500;
 
 interface Search {
@@ -38,6 +39,7 @@ async function* generateStatements(
   yield selectRankedIds(userId, [...prefixTerms, ...filters], { text, tsQueries: prefixTerms });
   yield selectNewestIds([...prefixTerms, ...filters]);
   const wholeWordTerms = await buildWordTsQueries(tx, words, { isLastWordPrefix: false, alternatives });
+  yield selectSampleIds([...wholeWordTerms, ...filters], MAX_SAMPLE_MATCH_COUNT);
   yield selectIndexedIds([...wholeWordTerms, ...filters], MAX_OLDER_MATCH_COUNT);
 }
 

@@ -4,6 +4,9 @@ import { and, type SQL, sql } from "drizzle-orm";
 
 const NEWEST_WORKOUT_COUNT = 5000;
 
+/** One in 16 workouts. This is the predicate of `workouts_sample_search_index`. */
+const IS_IN_SAMPLE = sql`get_byte(uuid_send(id), 0) < 16`;
+
 /** With one condition for each tsquery, the GIN index skips ahead in each of them to the others' next match. */
 function matchVector(vector: SQL, tsQueries: string[]): SQL {
   return and(...tsQueries.map((tsQuery) => sql`${vector} @@ ${tsQuery}::tsquery`)) ?? sql`true`;
@@ -66,12 +69,21 @@ export function selectNewestIds(tsQueries: string[]): SQL {
  * Sorts the first `candidateCount` matches from the GIN index over all public workouts.
  * `tsQueries` must hold no prefix, for which the index would read every posting list that it matches in full.
  */
-export function selectIndexedIds(tsQueries: string[], candidateCount: number): SQL {
+export function selectIndexedIds(
+  tsQueries: string[],
+  candidateCount: number,
+  condition: SQL = sql`true`,
+): SQL {
   return sql`
     select id from (
       select id, created_at from workouts
-      where visibility = 'public' and ${matchVector(sql`search_vector`, tsQueries)}
+      where visibility = 'public' and ${condition} and ${matchVector(sql`search_vector`, tsQueries)}
       limit ${candidateCount}
     ) as candidates
     order by created_at desc, id desc`;
+}
+
+/** A GIN scan finds all matches before it returns one. Where they are thousands, the smaller index fills the page sooner. */
+export function selectSampleIds(tsQueries: string[], candidateCount: number): SQL {
+  return selectIndexedIds(tsQueries, candidateCount, IS_IN_SAMPLE);
 }
