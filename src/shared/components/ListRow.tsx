@@ -16,6 +16,8 @@ interface ListRowProps {
   action?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
+  /** For a row that shows and hides the content below it. */
+  isExpanded?: boolean;
 }
 
 export function ListRow({
@@ -26,6 +28,7 @@ export function ListRow({
   action,
   onPress,
   isDestructive,
+  isExpanded,
 }: ListRowProps): ReactElement {
   const hasChevron = onPress !== undefined && trailing === undefined && action === undefined;
   const content = (
@@ -43,7 +46,7 @@ export function ListRow({
   return (
     <Row>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.content}>
           {content}
         </Touchable>
       ) : (

@@ -30,7 +30,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
         </Text>
       ) : null}
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable accessibilityHint={title} onPress={action.onPress} style={styles.action}>
           <Text variant="captionStrong" style={styles.text}>
             {action.label}
           </Text>

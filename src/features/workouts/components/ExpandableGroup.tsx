@@ -30,6 +30,7 @@ export function ExpandableGroup({
         trailing={
           <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="onSurfaceVariant" />
         }
+        isExpanded={isExpanded}
         onPress={() => onChange(!isExpanded)}
       />
       {isExpanded && children}

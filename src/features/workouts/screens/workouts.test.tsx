@@ -210,6 +210,15 @@ describe("Workout Detail", () => {
     await waitFor(() => expect(screen.queryAllByText("20+0").length).toBe(2));
   });
 
+  test("tells a screen reader that the percentages are expanded", async () => {
+    addResult(backSquat, { loadKg: 100, isPr: true });
+    await renderApp({ url: `/workout/${backSquat.id}` });
+
+    await pressButton("Percentages");
+
+    expect(screen.getByRole("button", { name: "Percentages" })).toBeExpanded();
+  });
+
   test("changes the plates with the bar", async () => {
     addResult(backSquat, { loadKg: 102.0583, isPr: true });
     await renderApp({ url: `/workout/${backSquat.id}` });
