@@ -236,3 +236,12 @@ test("scanner and new product", async ({ page }) => {
   await expect(getButton(page, "Edit food")).toBeVisible();
   await captureScreen(page, "food-portion-own");
 });
+
+test("a private food", async ({ page }) => {
+  await openApp(page, await createUser(), "/food/new?name=Family%20stew");
+  await fillField(page, "Calories", "120");
+  await pressButton(page, "Save");
+  await pressButton(page, "Edit food");
+  await expect(getButton(page, "Delete food")).toBeVisible();
+  await captureScreen(page, "food-edit");
+});

@@ -49,10 +49,12 @@ export const foodHandlers: Handlers = {
     const entries = store.foodEntries.list(userId).reverse();
     const foodIds = new Set(entries.flatMap((entry) => entry.foodId ?? []));
     return {
-      items: [...foodIds].map((foodId) => ({
-        ...findFood(store, ({ id }) => id === foodId),
-        lastAmount: entries.find((entry) => entry.foodId === foodId)?.amount ?? null,
-      })),
+      items: [...foodIds]
+        .flatMap((foodId) => store.foods.filter(({ id }) => id === foodId))
+        .map((food) => ({
+          ...food,
+          lastAmount: entries.find((entry) => entry.foodId === food.id)?.amount ?? null,
+        })),
     };
   },
   getFood: ({ store, path }) => findFood(store, ({ id }) => id === path.id),
@@ -73,6 +75,9 @@ export const foodHandlers: Handlers = {
       food.id === path.id ? { ...food, ...convertFoodChanges(body) } : food,
     );
     return findFood(store, ({ id }) => id === path.id);
+  },
+  deleteFood({ store, path }) {
+    store.foods = store.foods.filter(({ id }) => id !== path.id);
   },
 
   listFoodEntries: ({ store, userId, query: { from = "", to = "", cursor } }) =>

@@ -108,6 +108,7 @@ export const OWNED_ROW_REQUESTS = listRequests({
   "getDistribution of a squad": buildSquadLeaderboardInput,
   getFood: ({ privateFood }) => ({ params: { id: privateFood.id } }),
   updateFood: ({ privateFood }) => ({ params: { id: privateFood.id }, body: buildFoodInput() }),
+  deleteFood: ({ privateFood }) => ({ params: { id: privateFood.id } }),
   "createFoodEntry of a private food": ({ privateFood }) => ({
     body: buildFoodEntryInput({
       foodId: privateFood.id,

@@ -16,6 +16,7 @@ import { useQueueState } from "@/services/sync/useQueue";
 import { isNotFoundError } from "./errors";
 import {
   createFood,
+  deleteFood,
   type Food,
   type FoodChanges,
   type FoodInput,
@@ -122,6 +123,14 @@ export function useUpdateFood(foodId: string): UseMutationResult<Food, Error, Fo
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => readBody(updateFood({ path: { id: foodId }, body })),
+    onSuccess: () => void invalidateRoots(queryClient, ["food", "foodEntry"]),
+  });
+}
+
+export function useDeleteFood(foodId: string): UseMutationResult<unknown, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteFood({ path: { id: foodId } }),
     onSuccess: () => void invalidateRoots(queryClient, ["food", "foodEntry"]),
   });
 }

@@ -47,7 +47,7 @@ export async function findCandidates(
     )`,
   );
   const ownMatches = selectMatches(
-    sql`contributed_by = ${userId} and search_vector @@ any(${sql.param(queriesBySource.flat())}::tsquery[])`,
+    sql`contributed_by = ${userId} and not is_deleted and search_vector @@ any(${sql.param(queriesBySource.flat())}::tsquery[])`,
   );
   const { rows } = await db.execute<Candidate>(
     sql.join([...sharedMatches, sql`(${ownMatches})`], sql` union `),

@@ -94,3 +94,12 @@ export async function updateFood(
     .where(eq(foods.id, foodId));
   return getVisibleFood(db, userId, foodId);
 }
+
+/** Removes a private food from searches and recent foods. A shared product belongs to the library. */
+export async function deleteFood(db: Queryable, userId: string, foodId: string): Promise<void> {
+  const food = await getVisibleFood(db, userId, foodId);
+  if (!food.isPrivate) {
+    throw new ApiError("not_author", "Only a private food can be deleted.");
+  }
+  await db.update(foods).set({ isDeleted: true }).where(eq(foods.id, foodId));
+}

@@ -10,7 +10,7 @@ const RECENT_FOOD_COUNT = 100;
 const RECENT_ENTRY_COUNT = 500;
 
 /** Lists the foods that match `condition` and that `userId` may see. */
-function listVisibleFoods(db: Queryable, userId: string, condition: SQL): Promise<Food[]> {
+function listVisibleFoods(db: Queryable, userId: string, condition: SQL | undefined): Promise<Food[]> {
   // An amount that was saved before a correction of the food's basis no longer fits the food.
   const hasSameBasis = sql`${foodEntries.nutrition} ->> 'basis' = ${foods.basis}::text`;
   const lastAmount = db
@@ -39,9 +39,13 @@ function listVisibleFoods(db: Queryable, userId: string, condition: SQL): Promis
     .where(and(condition, or(isNull(foods.ownerId), eq(foods.ownerId, userId))));
 }
 
-/** Returns the visible foods in the order of `foodIds`. */
+/** Returns the visible foods that are not deleted, in the order of `foodIds`. */
 export async function listFoodsByIds(db: Queryable, userId: string, foodIds: string[]): Promise<Food[]> {
-  const rows = await listVisibleFoods(db, userId, inArray(foods.id, foodIds));
+  const rows = await listVisibleFoods(
+    db,
+    userId,
+    and(inArray(foods.id, foodIds), eq(foods.isDeleted, false)),
+  );
   return rows.sort((left, right) => foodIds.indexOf(left.id) - foodIds.indexOf(right.id));
 }
 

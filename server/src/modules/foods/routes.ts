@@ -3,7 +3,7 @@ import { ApiError } from "../../http/errors.ts";
 import { idParamsSchema } from "../../http/fields.ts";
 import { defineRoute } from "../../http/route.ts";
 import { createSearchPageSchema, searchQuerySchema } from "../search/paging.ts";
-import { createFood, updateFood } from "./commands.ts";
+import { createFood, deleteFood, updateFood } from "./commands.ts";
 import { findFoodByBarcode, getVisibleFood, listRecentFoods } from "./queries.ts";
 import {
   barcodeSchema,
@@ -89,6 +89,19 @@ export const foodRoutes = [
     responses: { 200: foodSchema },
     async handle({ userId, params, body }, { db }) {
       return { status: 200, body: await updateFood(db, userId, params.id, body) };
+    },
+  }),
+  defineRoute({
+    operationId: "deleteFood",
+    summary:
+      "Remove one of the caller's private foods from searches and recent foods; entries can still use it",
+    method: "delete",
+    path: "/foods/{id}",
+    params: idParamsSchema,
+    responses: { 204: null },
+    async handle({ userId, params }, { db }) {
+      await deleteFood(db, userId, params.id);
+      return { status: 204 };
     },
   }),
 ];

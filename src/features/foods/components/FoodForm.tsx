@@ -4,7 +4,9 @@ import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { FoodChanges } from "@/services/api/generated";
 import { zNutritionBasis } from "@/services/api/generated/zod.gen";
+import { useDeviceServices } from "@/services/device/DeviceServices";
 import { Banner } from "@/shared/components/Banner";
+import { IconButton } from "@/shared/components/IconButton";
 import { Column, Row } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { ChoiceField } from "@/shared/forms/ChoiceField";
@@ -21,9 +23,17 @@ interface FoodFormProps {
   notice: string;
   initialValues: FoodFormValues;
   onSave: (changes: FoodChanges) => Promise<void>;
+  onDelete?: () => Promise<void>;
 }
 
-export function FoodForm({ title, barcode, notice, initialValues, onSave }: FoodFormProps): ReactElement {
+export function FoodForm({
+  title,
+  barcode,
+  notice,
+  initialValues,
+  onSave,
+  onDelete,
+}: FoodFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm<FoodFormValues, unknown, FoodChanges>({
     resolver: (values, context, options) => zodResolver(createFoodSchema(values))(values, context, options),
@@ -32,11 +42,33 @@ export function FoodForm({ title, barcode, notice, initialValues, onSave }: Food
   const { control } = form;
   const submission = useFormSubmission(form, onSave);
   const basis = useWatch({ control, name: "basis" });
+  const { requestConfirmation } = useDeviceServices();
+
+  async function confirmDeletion(deleteFood: () => Promise<void>): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("foods.deleteTitle", { name: initialValues.name }),
+      message: t("foods.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      submission.finish(deleteFood);
+    }
+  }
 
   return (
     <FormScreen
       title={title}
       subtitle={barcode ? t("foods.barcode", { barcode }) : undefined}
+      actions={
+        onDelete && (
+          <IconButton
+            icon="trash-outline"
+            label={t("foods.deleteFood")}
+            onPress={() => void confirmDeletion(onDelete)}
+          />
+        )
+      }
       submission={submission}
     >
       <Banner icon="information-circle-outline" color="onSurfaceVariant" message={notice} />

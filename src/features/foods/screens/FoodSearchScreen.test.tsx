@@ -185,6 +185,28 @@ describe("own foods", () => {
     expect(await screen.findByText("150 kcal per 100 g")).toBeVisible();
   });
 
+  test("can be deleted when they are private", async () => {
+    mockApi.store.foods = [buildFood({ name: "Stew", isEditable: true, isPrivate: true })];
+    await renderApp({ url });
+    await fillField("Search foods", "Stew");
+    fireEvent.press(await screen.findByText("Stew"));
+    await pressButton("Edit food");
+
+    await pressButton("Delete food");
+
+    expect(await screen.findByText("No foods found")).toBeVisible();
+  });
+
+  test("cannot be deleted when they are shared", async () => {
+    const food = buildFood({ isEditable: true, isPrivate: false });
+    mockApi.store.foods = [food];
+
+    await renderApp({ url: `/food/${food.id}/edit` });
+
+    await screen.findByLabelText("Calories");
+    expect(screen.queryByRole("button", { name: "Delete food" })).toBeNull();
+  });
+
   test("show the existing product for a duplicate barcode", async () => {
     await renderApp({ url: `/food/new?name=Bar&barcode=${PROTEIN_BAR.barcode}` });
     await fillField("Calories", "300");
