@@ -75,6 +75,7 @@ export const leaderboard = {
     missingUsers_one: "Needs {{count}} more athlete for a percentile",
     missingUsers_other: "Needs {{count}} more athletes for a percentile",
     offline: "Your rank needs a connection",
+    only: "First among {{group}}",
     ranked: "#{{rank}} of {{pool}}",
     unknown: "See where you stand",
     unranked: "Log a result to rank among {{pool}}",

@@ -7,12 +7,13 @@ import { ListRow } from "@/shared/components/ListRow";
 import { Column } from "@/shared/components/Stack";
 import { Text } from "@/shared/components/Text";
 import { useIsNarrowScreen } from "@/shared/hooks/useIsNarrowScreen";
+import { formatDivision } from "@/shared/training/formatDivision";
 import { ScoreFigure } from "@/shared/training/ScoreFigure";
 import { formatOrdinal } from "../helpers/formatOrdinal";
 
 function Standing({ item: { rx, squadRank } }: { item: SquadFeedItem }): ReactElement {
   const { t } = useTranslation();
-  const division = t(rx ? "training.rx" : "training.scaled");
+  const division = formatDivision(rx);
   return (
     <Text variant="caption" color="onSurfaceVariant">
       {squadRank === null
