@@ -50,8 +50,8 @@ export const bestResults = pgTable(
 
 /**
  * Counts of `best_results` rows, from which a large leaderboard gets exact ranks without being read in full.
- * A trigger appends +1 or -1 for each changed row, so writers never wait for each other. A periodic task replaces
- * those changes with one count for each range of a large leaderboard, sex and birth year.
+ * A trigger appends +1 or -1 for each changed row, so writers never wait for each other. One periodic task stores a count
+ * for each range of a large leaderboard, sex and birth year, and a more frequent one adds the changes to those counts.
  */
 export const leaderboardCounts = pgTable(
   "leaderboard_counts",
