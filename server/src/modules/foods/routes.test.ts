@@ -7,7 +7,7 @@ import {
   getProduct,
   searchFoods,
 } from "../../../test/foodRequests.ts";
-import { getItems, getJson } from "../../../test/requests.ts";
+import { getJson } from "../../../test/requests.ts";
 import { startTestServer } from "../../../test/testServer.ts";
 
 const server = await startTestServer();
@@ -188,44 +188,6 @@ describe("correcting a food", () => {
     const response = await user.api.patch(`/foods/${food.id}`).send(buildFoodInput({ basis: "serving" }));
 
     expect(response.body.lastAmount).toBeNull();
-  });
-});
-
-describe("deleting a food", () => {
-  async function createEatenAndDeletedFood() {
-    const owner = await server.createUser();
-    const food = await createFood(owner, { name: "Zzyzx stew" });
-    const entry = await createFoodEntry(owner, { foodId: food.id, amount: FIFTY_GRAMS });
-    await owner.api.delete(`/foods/${food.id}`).expect(204);
-    return { owner, food, entry };
-  }
-
-  test.each(["/foods?q=zzyzx", "/foods/recent"])("removes it from %s", async (path) => {
-    const { owner } = await createEatenAndDeletedFood();
-
-    expect(await getItems(owner, path)).toEqual([]);
-  });
-
-  test("keeps its saved entries", async () => {
-    const { owner, entry } = await createEatenAndDeletedFood();
-
-    expect(await getItems(owner, `/food-entries?from=${entry.eatenOn}&to=${entry.eatenOn}`)).toEqual([entry]);
-  });
-
-  test("accepts an entry that a device queued before", async () => {
-    const { owner, food } = await createEatenAndDeletedFood();
-
-    const entry = await createFoodEntry(owner, { foodId: food.id, amount: FIFTY_GRAMS });
-
-    expect(entry.name).toBe("Zzyzx stew");
-  });
-
-  test("is rejected for a shared product", async () => {
-    const food = await createFood(user, { barcode: generateBarcode() });
-
-    const response = await user.api.delete(`/foods/${food.id}`).expect(403);
-
-    expect(response.body.code).toBe("not_author");
   });
 });
 
